@@ -1,0 +1,3 @@
+export function useUnreadNewsCount() {
+  return 0;
+}
