@@ -1,0 +1,110 @@
+const COMMON_FIELD_LABELS = { locality: 'Location', manager: 'Managed by' };
+
+/**
+ * The built-in description of each layer, in the order of the Layers panel. The manifest may
+ * override `name`, `sourceBody`, `regionOnly` and entries of `fieldLabels`.
+ * `fieldLabels` maps a feature property to its pop-up label, in display order.
+ */
+export const LAYER_DEFINITIONS = [
+  {
+    id: 'publicAccess',
+    name: 'Public access areas',
+    chipLabel: 'Access land',
+    icon: 'layers',
+    color: '#12995A',
+    sourceBody: 'Herenga ā Nuku, from LINZ parcels',
+    regionOnly: null,
+    fieldLabels: {
+      agencyType: 'Type',
+      purpose: 'Purpose',
+      ...COMMON_FIELD_LABELS,
+      areaM2: 'Area',
+      legalDescription: 'Legal description',
+    },
+  },
+  {
+    id: 'huntFish',
+    name: 'Hunting and fishing',
+    chipLabel: 'Hunt & fish',
+    icon: 'fish',
+    color: '#0B7285',
+    sourceBody: 'Fish & Game, Department of Conservation',
+    regionOnly: null,
+    fieldLabels: {
+      species: 'Species',
+      permits: 'You need',
+      season: 'Season',
+      access: 'Getting there',
+      dogs: 'Dogs',
+      permitArea: 'Permit area',
+      areaM2: 'Area',
+      ...COMMON_FIELD_LABELS,
+    },
+  },
+  {
+    id: 'huts',
+    name: 'Huts and campsites',
+    chipLabel: 'Huts',
+    icon: 'home',
+    color: '#9A3412',
+    sourceBody: 'Department of Conservation',
+    regionOnly: null,
+    fieldLabels: {
+      grade: 'Type',
+      bunks: 'Bunks',
+      sites: 'Sites',
+      facilities: 'Facilities',
+      booking: 'Booking',
+      activities: 'Activities',
+      access: 'Getting there',
+      dogs: 'Dogs',
+      ...COMMON_FIELD_LABELS,
+    },
+  },
+  {
+    id: 'tracks',
+    name: 'Tracks and trails',
+    chipLabel: 'Tracks',
+    icon: 'walk',
+    color: '#374151',
+    sourceBody: 'Department of Conservation, Te Araroa, councils',
+    regionOnly: null,
+    fieldLabels: {
+      lengthM: 'Length',
+      grade: 'Grade',
+      time: 'Time',
+      bikes: 'Bikes',
+      horses: 'Horses',
+      vehicles: 'Vehicles',
+      dogs: 'Dogs',
+      conditions: 'Conditions',
+      ...COMMON_FIELD_LABELS,
+    },
+  },
+  {
+    id: 'riverCoast',
+    name: 'River and coastal access',
+    chipLabel: 'River & coast',
+    icon: 'water',
+    color: '#1864AB',
+    sourceBody: 'Regional council',
+    regionOnly: 'One region only',
+    fieldLabels: { access: 'Access', facilities: 'Facilities', ...COMMON_FIELD_LABELS },
+  },
+  {
+    id: 'recSpots',
+    name: 'Recreation spots',
+    chipLabel: 'Recreation',
+    icon: 'binoculars',
+    color: '#7B2CBF',
+    sourceBody: 'Councils, Department of Conservation',
+    regionOnly: null,
+    fieldLabels: { facilities: 'Facilities', ...COMMON_FIELD_LABELS },
+  },
+];
+
+export const LAYER_IDS = LAYER_DEFINITIONS.map((definition) => definition.id);
+
+export function getLayerDefinition(layerId) {
+  return LAYER_DEFINITIONS.find((definition) => definition.id === layerId);
+}
