@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 export async function createLocationModule() {
-  return {};
+  return { store: createStore(() => ({ status: 'off', fix: null })) };
 }
