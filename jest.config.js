@@ -1,11 +1,58 @@
+// Dependencies that ship ES modules or Flow and so need Babel.
+const TRANSFORMED_PACKAGES = [
+  '.*react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@maplibre',
+  '@gorhom',
+  '@shopify',
+  'p-limit',
+  'yocto-queue',
+  'flatbush',
+  'flatqueue',
+  'cheap-ruler',
+  'suncalc',
+];
+
+// Tests in these directories run without React Native, which starts faster.
+const NODE_DIRECTORIES = [
+  'benchmarks',
+  'dev',
+  'plugins',
+  'publisher',
+  'tools',
+  'src/database',
+  'src/geo',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/.*\\.cache/', '<rootDir>/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
 module.exports = {
-  preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver.js',
-  testMatch: ['**/*.test.js'],
-  testPathIgnorePatterns: ['/node_modules/', '/e2e/'],
-  modulePathIgnorePatterns: ['/\\.cache/', '<rootDir>/dist/'],
-  transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@maplibre|@gorhom|@shopify|p-limit|yocto-queue|flatbush|flatqueue|cheap-ruler|suncalc)/)',
-  ],
   testTimeout: 30000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+      transform: {
+        '\\.m?js$': 'babel-jest',
+        '\\.(png|jpg|ttf|pbf|md)$': 'jest-expo/src/preset/assetFileTransformer.js',
+      },
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/dev/testing/setUpNativeMocks.js'],
+      testMatch: ['<rootDir>/src/**/*.test.js'],
+      testPathIgnorePatterns: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+      transform: { '\\.(pbf|md)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    },
+  ],
 };
