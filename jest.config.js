@@ -14,6 +14,10 @@ const TRANSFORMED_PACKAGES = [
   'flatqueue',
   'cheap-ruler',
   'suncalc',
+  'htmlparser2',
+  'entities',
+  'dom(handler|utils|elementtype|-serializer)',
+  '@exodus',
 ];
 
 // Tests in these directories run without React Native, which starts faster.

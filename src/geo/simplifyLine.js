@@ -1,0 +1,24 @@
+import simplify from 'simplify-js';
+
+const METRES_PER_DEGREE = 111195;
+const INITIAL_TOLERANCE_M = 0.5;
+const TOLERANCE_GROWTH_FACTOR = 1.5;
+
+/**
+ * Returns at most `maxVertexCount` (2 or more) of the positions of `line`, with both ends.
+ * It applies Douglas-Peucker with a growing tolerance until the line fits.
+ */
+export function simplifyLine(line, maxVertexCount) {
+  const longitudeScale = Math.cos((line[0][1] * Math.PI) / 180);
+  let points = line.map((position) => ({
+    x: position[0] * longitudeScale * METRES_PER_DEGREE,
+    y: position[1] * METRES_PER_DEGREE,
+    position,
+  }));
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (points.length > maxVertexCount) {
+    points = simplify(points, toleranceM);
+    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+  }
+  return points.map((point) => point.position);
+}
