@@ -1,0 +1,45 @@
+import { capitalize } from '../../format/capitalize';
+
+// A filter is `{ activity: 'all' | 'hunting' | 'fishing', species: lowerCaseNames }`.
+
+export function isFilterActive({ activity, species }) {
+  return activity !== 'all' || species.length > 0;
+}
+
+/** Returns the points that offer the filter's activity and list any one of its species. */
+export function filterPoints(points, { activity, species }) {
+  const matchesActivity = ({ category }) =>
+    activity === 'all' || category === activity || category === 'both';
+  const matchesSpecies = (properties) =>
+    species.length === 0 ||
+    (properties.species ?? []).some((name) => species.includes(name.toLowerCase()));
+  return points.filter(
+    ({ properties }) => matchesActivity(properties) && matchesSpecies(properties),
+  );
+}
+
+/**
+ * Returns the map expression that selects hunting areas. A species filter keeps the areas that
+ * list no species, and never hides a restricted or prohibited area.
+ */
+export function createAreaFilter({ activity, species }) {
+  const isHuntingArea = ['has', 'featureId'];
+  if (activity === 'fishing') return ['!', isHuntingArea];
+  if (species.length === 0) return isHuntingArea;
+
+  const areaSpecies = ['downcase', ['to-string', ['get', 'species']]];
+  return [
+    'any',
+    ['!=', ['get', 'huntingStatus'], 'permitted'],
+    ['==', areaSpecies, ''],
+    ...species.map((name) => ['in', `|${name}|`, areaSpecies]),
+  ];
+}
+
+/** Summarises an active filter: "Hunting · Red deer, pig". */
+export function describeFilter({ activity, species }) {
+  return [activity === 'all' ? '' : activity, species.join(', ')]
+    .filter(Boolean)
+    .map(capitalize)
+    .join(' · ');
+}

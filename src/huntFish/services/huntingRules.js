@@ -1,0 +1,86 @@
+import { HATCH_STYLES } from '../../markers/markerStyles';
+
+export const NOT_PERMISSION_TEXT = 'Public access is not permission to hunt or fish.';
+
+/** DOC's statuses, from the most restrictive to the least. */
+export const HUNTING_STATUSES = {
+  prohibited: {
+    label: 'No hunting',
+    legendLabel: 'Hunting prohibited',
+    hatchId: 'hatch-prohibited',
+    color: HATCH_STYLES['hatch-prohibited'].color,
+    tone: 'danger',
+    noticeText: 'DOC prohibits hunting in this area.',
+  },
+  restricted: {
+    label: 'Restricted',
+    legendLabel: 'Hunting restricted',
+    hatchId: 'hatch-restricted',
+    color: HATCH_STYLES['hatch-restricted'].color,
+    tone: 'warning',
+    noticeText: 'The standard DOC permit covers open areas only. Ask DOC before you hunt here.',
+  },
+  permitted: {
+    label: 'Permit needed',
+    legendLabel: 'Hunting area, permit needed',
+    hatchId: 'hatch-permitted',
+    color: HATCH_STYLES['hatch-permitted'].color,
+    tone: 'warning',
+    noticeText: `Hunting here needs a DOC permit. ${NOT_PERMISSION_TEXT}`,
+  },
+};
+
+export const BLOCK_TYPES = {
+  ordinary: { label: 'Ordinary block' },
+  roar: {
+    label: 'Roar block',
+    warning: 'Different rules may apply during the roar. Check with DOC before you go.',
+  },
+  ballotedRoar: {
+    label: 'Balloted roar block',
+    warning: 'A standard permit may not be enough here. Check the ballot and its dates with DOC.',
+  },
+  rha: {
+    label: 'Recreational Hunting Area',
+    warning: 'It may have its own conditions. Check with DOC before you go.',
+  },
+};
+
+/** Returns the status id of an area. A missing or unknown status never reads as permitted. */
+export function getHuntingStatusId({ huntingStatus }) {
+  return huntingStatus in HUNTING_STATUSES ? huntingStatus : 'restricted';
+}
+
+export function getHuntingStatus(properties) {
+  return HUNTING_STATUSES[getHuntingStatusId(properties)];
+}
+
+export function isHuntingArea(layerId, { category }) {
+  return layerId === 'huntFish' && category === 'huntingArea';
+}
+
+/** Returns the notices of a hunting area's pop-up, the most important first. */
+export function listAreaNotices(properties) {
+  const status = getHuntingStatus(properties);
+  const blockType = BLOCK_TYPES[properties.blockType];
+  const hasBlockWarning = blockType?.warning && status !== HUNTING_STATUSES.prohibited;
+  return [
+    {
+      tone: status.tone,
+      icon: status.tone === 'danger' ? 'ban-outline' : 'document-text-outline',
+      title: `${status.label}.`,
+      text: status.noticeText,
+    },
+    hasBlockWarning && {
+      tone: 'warning',
+      icon: 'calendar-outline',
+      title: `${blockType.label}.`,
+      text: blockType.warning,
+    },
+    {
+      tone: 'info',
+      icon: 'information-circle-outline',
+      text: 'Closures and pesticide operations are not shown. Check with DOC before you go.',
+    },
+  ].filter(Boolean);
+}
