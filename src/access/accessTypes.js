@@ -153,3 +153,15 @@ export const ACCESS_TYPE_IDS = ACCESS_TYPES.map((accessType) => accessType.id);
 export function getAccessType(id) {
   return ACCESS_TYPES.find((accessType) => accessType.id === id);
 }
+
+/** Keeps the features whose `properties.accessType` is a known access type. */
+export function filterAccessFeatures(features) {
+  return features.filter((feature) => ACCESS_TYPE_IDS.includes(feature.properties?.accessType));
+}
+
+/** Returns the distinct access type ids of `features`, in the order of `ACCESS_TYPES`. */
+export function listAccessTypeIds(features) {
+  return ACCESS_TYPE_IDS.filter((id) =>
+    features.some((feature) => feature.properties.accessType === id),
+  );
+}

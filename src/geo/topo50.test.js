@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertFromTopo50, formatTopo50 } from './topo50';
 
