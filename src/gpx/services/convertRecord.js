@@ -1,0 +1,86 @@
+import { gpx, kml } from '@tmcw/togeojson';
+import { Parser } from 'htmlparser2';
+
+import { parseDegrees } from './createRecordParser';
+import { EXTENSION_TAG } from './gpxExtension';
+
+const LINE_BREAK_TAGS = ['br', 'p', 'div', 'tr', 'li'];
+
+function getChildText(element, tagName) {
+  return Array.from(element.childNodes).find((node) => node.tagName === tagName)?.textContent;
+}
+
+function readExtension(document) {
+  const element = document.getElementsByTagName(EXTENSION_TAG)[0];
+  const attributes = Array.from(element?.attributes ?? []);
+  return Object.fromEntries(attributes.map(({ name, value }) => [name, value]));
+}
+
+function convertHtmlToText(html) {
+  let text = '';
+  const parser = new Parser({
+    ontext: (chunk) => (text += chunk),
+    onopentagname: (tagName) => (text += LINE_BREAK_TAGS.includes(tagName) ? '\n' : ''),
+    onclosetag: (tagName) => (text += tagName === 'td' ? ' ' : ''),
+  });
+  parser.end(html);
+  return text.replace(/\n\s+/g, '\n');
+}
+
+function convertGpxLine({ document, lines }) {
+  const name = getChildText(document.documentElement, 'name');
+  return [{ type: 'route', name, lines, extension: readExtension(document) }];
+}
+
+function convertGpxWaypoint({ document }) {
+  const element = document.documentElement;
+  const { name, desc, cmt, sym } = gpx(document).features[0]?.properties ?? {};
+  // Garmin devices repeat the comment as the description.
+  const note = [...new Set([desc, cmt])].filter(Boolean).join('\n');
+  const coordinates = ['lon', 'lat'].map((axis) => parseDegrees(element.getAttribute(axis)));
+  return [
+    { type: 'waypoint', name, note, symbol: sym, coordinates, extension: readExtension(document) },
+  ];
+}
+
+function convertKmlPlacemark({ document }) {
+  // togeojson separates tuples at any whitespace, which Google Earth allows after a comma.
+  for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
+    element.textContent = element.textContent.replace(/,\s+/g, ',');
+  }
+  const { geometry, properties } = kml(document, { skipNullGeometry: false }).features[0];
+  if (!geometry) return [{ type: 'route', lines: [] }];
+  const geometries = geometry.geometries ?? [geometry];
+  const listCoordinates = (type) =>
+    geometries.filter((part) => part.type === type).map((part) => part.coordinates);
+
+  const name = getChildText(document.documentElement, 'name');
+  const note = convertHtmlToText(properties.description ?? '');
+  const rings = listCoordinates('Polygon').flat();
+  const lines = [...listCoordinates('LineString'), ...rings];
+  return [
+    ...(lines.length > 0 ? [{ type: 'route', name, lines, isPolygon: rings.length > 0 }] : []),
+    ...listCoordinates('Point').map((coordinates) => ({
+      type: 'waypoint',
+      name,
+      note,
+      coordinates,
+    })),
+  ];
+}
+
+const CONVERTERS = {
+  rte: convertGpxLine,
+  trk: convertGpxLine,
+  wpt: convertGpxWaypoint,
+  Placemark: convertKmlPlacemark,
+};
+
+/**
+ * Returns the unvalidated items of a record from `createRecordParser`:
+ * `{ type: 'route', name, lines, isPolygon, extension }` and
+ * `{ type: 'waypoint', name, note, symbol, coordinates, extension }`.
+ */
+export function convertRecord(record) {
+  return CONVERTERS[record.document.documentElement.tagName](record);
+}

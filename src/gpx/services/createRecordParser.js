@@ -1,0 +1,126 @@
+import { DOMImplementation } from '@xmldom/xmldom';
+import { Parser } from 'htmlparser2';
+
+import { EXTENSION_TAG } from './gpxExtension';
+import { ImportError } from './ImportError';
+
+const RECORD_TAGS_BY_FORMAT = new Map([
+  ['gpx', ['wpt', 'rte', 'trk']],
+  ['kml', ['Placemark']],
+]);
+const LINE_TAGS = ['rte', 'trkseg'];
+// `rpt` is a point of the path that Garmin BaseCamp calculates between two route points.
+const LINE_POINT_TAGS = ['trkpt', 'rtept', 'rpt'];
+
+function removePrefix(tagName) {
+  return tagName === EXTENSION_TAG ? tagName : tagName.slice(tagName.indexOf(':') + 1);
+}
+
+/** Parses a GPX `lat` or `lon`. Writers that follow a Windows locale use a decimal comma. */
+export function parseDegrees(text) {
+  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
+}
+
+/** Builds one record from parser events. Line points go into `lines` and never into the DOM. */
+function createRecordBuilder() {
+  const document = new DOMImplementation().createDocument(null, null);
+  const lines = [];
+  let parentNode = document;
+  let depthInPoint = 0;
+  let pendingText = '';
+
+  function flushText() {
+    if (pendingText) parentNode.appendChild(document.createTextNode(pendingText));
+    pendingText = '';
+  }
+
+  function openElement(tagName, attributes) {
+    const isPoint = LINE_POINT_TAGS.includes(tagName) && lines.length > 0;
+    if (isPoint) {
+      lines[lines.length - 1].push([parseDegrees(attributes.lon), parseDegrees(attributes.lat)]);
+      pendingText = '';
+    }
+    if (isPoint || depthInPoint > 0) {
+      depthInPoint += 1;
+      return;
+    }
+    if (LINE_TAGS.includes(tagName)) lines.push([]);
+    flushText();
+    const element = document.createElement(tagName);
+    Object.entries(attributes).forEach(([name, value]) => element.setAttribute(name, value));
+    parentNode = parentNode.appendChild(element);
+  }
+
+  function closeElement() {
+    if (depthInPoint > 0) {
+      depthInPoint -= 1;
+      return;
+    }
+    flushText();
+    parentNode = parentNode.parentNode;
+  }
+
+  function appendText(text) {
+    if (depthInPoint === 0) pendingText += text;
+  }
+
+  return {
+    openElement,
+    closeElement,
+    appendText,
+    getCompleteRecord: () => (parentNode === document ? { document, lines } : null),
+  };
+}
+
+/**
+ * Creates a streaming GPX and KML parser, with `write(text)` and `finish()`.
+ * It calls `onRecord({ document, lines })` for each waypoint, route, track and placemark, where
+ * `document` is a DOM of that element alone, without namespace prefixes. One DOM of a whole track
+ * file would block Hermes for seconds and take hundreds of megabytes.
+ */
+export function createRecordParser(onRecord) {
+  let recordTags = null;
+  let recordBuilder = null;
+  let depth = 0;
+
+  function handleOpenTag(qualifiedName, attributes) {
+    const tagName = removePrefix(qualifiedName);
+    recordTags ??= RECORD_TAGS_BY_FORMAT.get(tagName);
+    if (!recordTags) {
+      throw new ImportError('unsupported', `Root element is <${tagName}>; expected gpx or kml.`);
+    }
+    depth += 1;
+    if (!recordBuilder && recordTags.includes(tagName)) recordBuilder = createRecordBuilder();
+    recordBuilder?.openElement(tagName, attributes);
+  }
+
+  function handleCloseTag() {
+    depth -= 1;
+    recordBuilder?.closeElement();
+    const record = recordBuilder?.getCompleteRecord();
+    if (!record) return;
+    recordBuilder = null;
+    onRecord(record);
+  }
+
+  const parser = new Parser(
+    {
+      onopentag: handleOpenTag,
+      onclosetag: handleCloseTag,
+      ontext: (text) => recordBuilder?.appendText(text),
+    },
+    { xmlMode: true },
+  );
+
+  /** Parses the next chunk. The first chunk must contain the root element's start tag. */
+  function write(text) {
+    parser.write(text);
+    if (!recordTags) throw new ImportError('unsupported', 'The first chunk has no root element.');
+  }
+
+  function finish() {
+    if (depth > 0) throw new ImportError('malformed', `The file ends inside ${depth} elements.`);
+  }
+
+  return { write, finish };
+}
