@@ -1,0 +1,127 @@
+import path from 'node:path';
+
+import { formatNumber } from '../../src/format/formatQuantity';
+import { PublishError } from '../PublishError';
+import { readRows } from '../sources/readRows';
+import { convertRow } from './convertRow';
+import { createDuplicateIndex } from './createDuplicateIndex';
+import { createRecords, parseRecord } from './createRecords';
+import { listRuleFields } from './mapProperties';
+
+const PROGRESS_ROW_INTERVAL = 50000;
+const LOGGED_ROW_COUNT = 5;
+const MIN_DUPLICATE_OVERLAP = 0.8;
+const MIN_SUPPRESSED_OVERLAP = 0.5;
+
+function listReferencedFields({ idField, coordinateFields = [], exclude, fields = {}, photos }) {
+  return [
+    ...(idField ? [idField] : []),
+    ...coordinateFields,
+    ...exclude.flatMap(({ when, unless }) => Object.keys({ ...when, ...unless })),
+    ...listRuleFields(Object.values(fields).flat()),
+    ...photos.flatMap(({ list, url, credit = [] }) => list ?? listRuleFields([...url, ...credit])),
+  ];
+}
+
+/** Returns a function that gives the reason why a feature of `source` is a duplicate, if it is. */
+function createDuplicateCheck(source, { records, suppressedGeometries, ids }) {
+  const distanceM = source.duplicateDistanceM;
+  const suppressedIndex = createDuplicateIndex(distanceM ? suppressedGeometries : [], distanceM);
+  const publishedIndex = createDuplicateIndex(distanceM ? records.map(parseRecord) : [], distanceM);
+  return (feature) => {
+    if (ids.has(feature.id)) return 'same id as an earlier row';
+    if (suppressedIndex.measureOverlap(feature) >= MIN_SUPPRESSED_OVERLAP) {
+      return 'same position as a feature that an earlier source excludes';
+    }
+    if (publishedIndex.measureOverlap(feature) >= MIN_DUPLICATE_OVERLAP) {
+      return 'same position as a feature of an earlier source';
+    }
+    return undefined;
+  };
+}
+
+function formatReport({ file, readCount, writtenCount, skippedRowsByReason }) {
+  const counts = [readCount, writtenCount, readCount - writtenCount].map((n) => formatNumber(n));
+  const reasonLines = Object.entries(skippedRowsByReason).map(([reason, rowNumbers]) => {
+    const rows = rowNumbers.slice(0, LOGGED_ROW_COUNT).join(', ');
+    const ellipsis = rowNumbers.length > LOGGED_ROW_COUNT ? ', …' : '';
+    return `\n    ${formatNumber(rowNumbers.length)}: ${reason} (row ${rows}${ellipsis})`;
+  });
+  return `  ${file}: ${counts[0]} read, ${counts[1]} written, ${counts[2]} skipped${reasonLines.join('')}`;
+}
+
+function assertFileIsUsable(report, source, fieldNames, filePath) {
+  if (report.readCount === 0) throw new PublishError(`${filePath}: expected rows, found 0`);
+  const missingField = listReferencedFields(source).find((field) => !fieldNames.has(field));
+  if (missingField) {
+    throw new PublishError(
+      `${filePath}: field ${missingField} is in no row; the fields are ${[...fieldNames].join(', ')}`,
+    );
+  }
+  // A source that only fills the gaps of earlier ones may have nothing to add.
+  if (report.writtenCount === 0 && !source.duplicateDistanceM) {
+    throw new PublishError(`${filePath}: every row was skipped\n${formatReport(report)}`);
+  }
+}
+
+function addFeature(collection, feature, source) {
+  collection.ids.add(feature.id);
+  const records = source.generalisedOnly ? collection.generalisedOnlyRecords : collection.records;
+  records.push(...createRecords(feature));
+}
+
+async function collectFile(collection, file, source, { schemaByKind, inputDirectory, log }) {
+  const filePath = path.resolve(inputDirectory, file);
+  const report = { file, readCount: 0, writtenCount: 0, skippedRowsByReason: {} };
+  const fieldNames = new Set();
+  const findDuplicateReason = createDuplicateCheck(source, collection);
+  const convertLocatedRow = (row) => {
+    try {
+      return convertRow(row, source, schemaByKind);
+    } catch (error) {
+      if (!(error instanceof PublishError)) throw error;
+      throw new PublishError(`${filePath}, row ${row.rowNumber}, ${error.message}`);
+    }
+  };
+
+  for await (const row of readRows(filePath, source)) {
+    report.readCount += 1;
+    if (report.readCount % PROGRESS_ROW_INTERVAL === 0) {
+      log(`  ${file}: ${formatNumber(report.readCount)} rows so far`);
+    }
+    for (const name of Object.keys(row.properties)) fieldNames.add(name);
+    const { feature, skipReason, suppressedGeometry } = convertLocatedRow(row);
+    if (suppressedGeometry) collection.suppressedGeometries.push(suppressedGeometry);
+    const reason = skipReason ?? findDuplicateReason(feature);
+    if (reason) {
+      (report.skippedRowsByReason[reason] ??= []).push(row.rowNumber);
+    } else {
+      addFeature(collection, feature, source);
+      report.writtenCount += 1;
+    }
+  }
+  assertFileIsUsable(report, source, fieldNames, filePath);
+  log(formatReport(report));
+  return report;
+}
+
+/**
+ * Reads `sources` in order and returns `{ records, generalisedOnlyRecords, reports }`, with one
+ * report per file. `options` is `{ schemaByKind, inputDirectory, log }`.
+ */
+export async function collectRecords(sources, options) {
+  const collection = {
+    records: [],
+    generalisedOnlyRecords: [],
+    suppressedGeometries: [],
+    ids: new Set(),
+  };
+  const reports = [];
+  for (const source of sources) {
+    for (const file of source.file) {
+      reports.push(await collectFile(collection, file, source, options));
+    }
+  }
+  const { records, generalisedOnlyRecords } = collection;
+  return { records, generalisedOnlyRecords, reports };
+}

@@ -1,0 +1,133 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { pipeline, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
+
+import { JSONParser } from '@streamparser/json';
+import { gpx } from '@tmcw/togeojson';
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { parse as parseCsv } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+
+import { PublishError } from '../PublishError';
+import { runMapshaper } from '../geometry/runMapshaper';
+
+const SHAPEFILE_EXTENSIONS = ['.shp', '.shx', '.dbf', '.prj', '.cpg'];
+
+const getExtension = (fileName) => path.extname(fileName).toLowerCase();
+
+async function readText(stream) {
+  return new TextDecoder('utf-8', { fatal: true }).decode(await buffer(stream));
+}
+
+/** Yields the values at `jsonPath`, without holding the whole document in memory. */
+async function* readJsonValues(stream, jsonPath) {
+  const parser = new JSONParser({ paths: [jsonPath], keepStack: false });
+  const values = [];
+  parser.onValue = ({ value }) => values.push(value);
+  for await (const chunk of stream) {
+    try {
+      parser.write(chunk);
+    } finally {
+      yield* values.splice(0);
+    }
+  }
+  if (!parser.isEnded) throw new Error('unexpected end of JSON input');
+}
+
+function readGeoJson(stream) {
+  return readJsonValues(stream, '$.features.*');
+}
+
+async function* readJson(stream, source) {
+  if (!source.coordinateFields) {
+    yield* readGeoJson(stream);
+    return;
+  }
+  for await (const properties of readJsonValues(stream, '$.*')) yield { properties };
+}
+
+async function* readCsv(stream) {
+  const options = { columns: true, skip_empty_lines: true, skip_records_with_empty_values: true };
+  const text = (await readText(stream)).replace(/\r\n?/g, '\n');
+  for (const properties of parseCsv(text, { ...options, trim: true })) yield { properties };
+}
+
+async function* readGpx(stream) {
+  const parser = new DOMParser({ onError: onErrorStopParsing });
+  yield* gpx(parser.parseFromString(await readText(stream), 'text/xml')).features;
+}
+
+/** Reads a shapefile from `contentByName` and reprojects it from its .prj to WGS84. */
+async function* readShapefile(contentByName) {
+  const inputs = {};
+  for (const [name, content] of Object.entries(contentByName)) {
+    inputs[`input${getExtension(name)}`] = Buffer.from(content);
+  }
+  yield* await runMapshaper('-i input.shp no-topology -proj wgs84', inputs);
+}
+
+function readShapefileParts(filePath) {
+  const basePath = filePath.slice(0, -'.shp'.length);
+  const partPaths = SHAPEFILE_EXTENSIONS.map((extension) => basePath + extension);
+  return Object.fromEntries(
+    partPaths.filter((name) => fs.existsSync(name)).map((name) => [name, fs.readFileSync(name)]),
+  );
+}
+
+function readZip(filePath, source) {
+  const filter = ({ name }) => !name.startsWith('__MACOSX/');
+  const contentByName = unzipSync(fs.readFileSync(filePath), { filter });
+  const dataNames = Object.keys(contentByName).filter(
+    (name) => getExtension(name) === '.shp' || getExtension(name) in STREAM_READERS,
+  );
+  if (dataNames.length !== 1) {
+    throw new Error(`expected 1 data file in the archive, found ${dataNames.length}`);
+  }
+  const [dataName] = dataNames;
+  if (getExtension(dataName) === '.shp') return readShapefile(contentByName);
+  return readStream(Readable.from([contentByName[dataName]]), dataName, source);
+}
+
+const STREAM_READERS = {
+  '.geojson': readGeoJson,
+  '.json': readJson,
+  '.csv': readCsv,
+  '.gpx': readGpx,
+};
+
+function readStream(stream, fileName, source) {
+  const read = STREAM_READERS[getExtension(fileName)];
+  if (!read) {
+    const extensions = [...Object.keys(STREAM_READERS), '.shp', '.gz', '.zip'];
+    throw new Error(`unsupported extension; expected one of ${extensions.join(', ')}`);
+  }
+  return read(stream, source);
+}
+
+function readFile(filePath, source) {
+  fs.accessSync(filePath);
+  const extension = getExtension(filePath);
+  if (extension === '.zip') return readZip(filePath, source);
+  if (extension === '.shp') return readShapefile(readShapefileParts(filePath));
+  if (extension !== '.gz') return readStream(fs.createReadStream(filePath), filePath, source);
+  // A pipeline error destroys the returned stream, so the reader throws it.
+  const stream = pipeline(fs.createReadStream(filePath), createGunzip(), () => {});
+  return readStream(stream, filePath.slice(0, -'.gz'.length), source);
+}
+
+/** Yields `{ id?, properties, geometry?, rowNumber }` for each record of a source file. */
+export async function* readRows(filePath, source) {
+  let rowNumber = 0;
+  try {
+    for await (const record of readFile(filePath, source)) {
+      rowNumber += 1;
+      const { id, properties, geometry } = record ?? {};
+      yield { id, properties: properties ?? {}, geometry, rowNumber };
+    }
+  } catch (error) {
+    const location = rowNumber > 0 ? `${filePath}, after row ${rowNumber}` : filePath;
+    throw new PublishError(`${location}: ${error.message}`);
+  }
+}
