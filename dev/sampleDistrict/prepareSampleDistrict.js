@@ -1,0 +1,55 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'sample-district');
+const SOURCE_DIRECTORIES = [__dirname, path.join(PROJECT_DIRECTORY, 'publisher')];
+
+/** Hashes the generator, the publisher and today's date, to which the news items are relative. */
+function computeCacheKey() {
+  const hash = createHash('sha256').update(new Date().toDateString());
+  for (const directory of SOURCE_DIRECTORIES.filter(fs.existsSync)) {
+    const fileNames = fs.readdirSync(directory, { recursive: true }).sort();
+    for (const fileName of fileNames.filter((name) => /(?<!\.test)\.js$/.test(name))) {
+      hash.update(fs.readFileSync(path.join(directory, fileName)));
+    }
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+export function getDistrictPaths(directory) {
+  return {
+    storeDirectory: path.join(directory, 'store'),
+    basemapPath: path.join(directory, 'basemap.json'),
+    elevationPath: path.join(directory, 'elevation.bin'),
+    shadePath: path.join(directory, 'shade.bin'),
+  };
+}
+
+/** Builds in a child process, outside Jest's slower sandbox, then renames atomically. */
+async function buildCacheEntry(directory) {
+  fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
+  const buildDirectory = fs.mkdtempSync(`${directory}-`);
+  try {
+    const scriptPath = path.join(__dirname, 'buildSampleDistrict.js');
+    await promisify(execFile)(process.execPath, ['--import', 'tsx', scriptPath, buildDirectory], {
+      cwd: PROJECT_DIRECTORY,
+    });
+    fs.renameSync(buildDirectory, directory);
+  } catch (error) {
+    // Another process may have completed the same entry first.
+    if (!fs.existsSync(directory)) throw error;
+  } finally {
+    fs.rmSync(buildDirectory, { recursive: true, force: true });
+  }
+}
+
+/** Returns the paths of the sample district's files, building them unless they are cached. */
+export async function prepareSampleDistrict() {
+  const directory = path.join(CACHE_DIRECTORY, computeCacheKey());
+  if (!fs.existsSync(directory)) await buildCacheEntry(directory);
+  return getDistrictPaths(directory);
+}
