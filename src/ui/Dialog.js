@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Text from './Text';
+import { RADII, SCREEN_MARGIN, SHEET_MARGIN } from './theme';
+import { useColors } from './useColors';
+
+/** A modal card, open while it is mounted. Android's back button calls `onClose`. */
+export default function Dialog({ title, message, onClose, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const marginStyle = {
+    marginTop: insets.top + SCREEN_MARGIN,
+    marginBottom: insets.bottom + SCREEN_MARGIN,
+  };
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <View style={[styles.card, marginStyle, { backgroundColor: colors.surface }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <View style={styles.text}>
+              <Text role="heading" variant="sheetTitle">
+                {title}
+              </Text>
+              {message && <Text color="secondaryText">{message}</Text>}
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  card: { width: '100%', maxWidth: 400, flexShrink: 1, borderRadius: RADII.sheet },
+  content: { gap: 16, padding: SHEET_MARGIN },
+  text: { gap: 8 },
+});
