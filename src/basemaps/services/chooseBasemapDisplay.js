@@ -1,0 +1,75 @@
+import { containsPoint, intersectsBbox, subtractBboxes } from '../../geo/bbox';
+import { DEFAULT_BASEMAP_ID, getBasemap } from '../basemapCatalogue';
+import { TILESETS } from '../tilesets';
+
+const STORED_BASEMAP_IDS = { vector: DEFAULT_BASEMAP_ID, imagery: 'imagery' };
+
+/** Returns the zoom of the tiles that the map requests from `tilesetId` at map `zoom`. */
+export function getTileZoom(tilesetId, zoom) {
+  const { sourceType, zoomOffset, maxZoom } = TILESETS[tilesetId];
+  const integerZoom = sourceType === 'raster' ? Math.round(zoom) : Math.floor(zoom);
+  return Math.min(maxZoom, integerZoom + zoomOffset);
+}
+
+/** Describes what the stored areas of a basemap offer in `viewport`; `score` 0 is nothing. */
+function assessStoredTiles(basemapId, { storedAreas, styles, viewport }) {
+  const { tilesetId, onlineOnly } = getBasemap(basemapId);
+  const areas = storedAreas.filter(
+    (area) => area.tilesetId === tilesetId && intersectsBbox(area.bbox, viewport.bbox),
+  );
+  if (onlineOnly || !styles[basemapId] || areas.length === 0) {
+    return { basemapId, score: 0, coveredZoom: -1, storedMaxZoom: null };
+  }
+  const centralAreas = areas.filter((area) => containsPoint(area.bbox, viewport.center));
+  const coversViewAt = (tileZoom) => {
+    const bboxes = areas.filter((area) => area.maxZoom >= tileZoom).map((area) => area.bbox);
+    return subtractBboxes(viewport.bbox, bboxes).length === 0;
+  };
+  const maxZooms = areas.map((area) => area.maxZoom);
+  // The deepest zoom that leaves no gap in the view: a missing vector tile is blank.
+  const coveredZoom = Math.max(-1, ...maxZooms.filter(coversViewAt));
+  const fallbackZoom =
+    centralAreas.length > 0
+      ? Math.max(...centralAreas.map((area) => area.maxZoom))
+      : Math.min(...maxZooms);
+  return {
+    basemapId,
+    score: centralAreas.length > 0 ? 2 : 1,
+    coveredZoom,
+    storedMaxZoom: coveredZoom >= 0 ? coveredZoom : fallbackZoom,
+  };
+}
+
+function chooseStoredTiles(input) {
+  const chosenTiles = assessStoredTiles(input.basemapId, input);
+  const isProviderUnusable = !input.isOnline || ['slow', 'failing'].includes(input.providerStatus);
+  if (!isProviderUnusable) return chosenTiles;
+  const siblingId = STORED_BASEMAP_IDS[getBasemap(input.basemapId).tilesetId];
+  return [siblingId, ...Object.values(STORED_BASEMAP_IDS)]
+    .map((basemapId) => assessStoredTiles(basemapId, input))
+    .reduce((best, tiles) => (tiles.score > best.score ? tiles : best), chosenTiles);
+}
+
+/**
+ * Decides which basemap the map shows in `viewport`, and from where.
+ *
+ * Stored tiles show when they cover the view in enough detail, and wherever there are any until the
+ * provider has answered. When the provider is unusable, a stored basemap replaces one that is not.
+ * Returns `{ basemapId, isStored, isCovered, storedMaxZoom, isOutlineVisible }`.
+ */
+export function chooseBasemapDisplay(input) {
+  const { basemapId, score, coveredZoom, storedMaxZoom } = chooseStoredTiles(input);
+  const isProviderAnswering = input.isOnline && input.providerStatus === 'answering';
+  const tileZoom = getTileZoom(getBasemap(basemapId).tilesetId, input.viewport.zoom);
+  const isStored = coveredZoom >= tileZoom || (score > 0 && !isProviderAnswering);
+  const isCovered = isStored && coveredZoom >= 0;
+  const hasProviderTiles = isProviderAnswering && basemapId in input.styles && !input.hasLoadError;
+  return {
+    basemapId,
+    isStored,
+    isCovered,
+    storedMaxZoom,
+    // The coarse outline would add false land along the coast where real tiles are drawn.
+    isOutlineVisible: !isCovered && !hasProviderTiles,
+  };
+}

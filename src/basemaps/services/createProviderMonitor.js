@@ -1,0 +1,36 @@
+const SLOW_ANSWER_MS = 1500;
+const PROBE_INTERVAL_MS = 10000;
+
+/**
+ * Tracks whether the provider answers, and reports it through `onStatus`: `answering`, `slow`
+ * (a probe has waited 1.5 s) or `failing`. A phone that claims to be online is not evidence.
+ */
+export function createProviderMonitor(probeProvider, onStatus) {
+  let lastProbeAt = -Infinity;
+  let currentProbe = null;
+
+  function cancelProbe() {
+    clearTimeout(currentProbe?.slowTimer);
+    currentProbe = null;
+  }
+
+  async function probeNow() {
+    cancelProbe();
+    const probe = { slowTimer: setTimeout(() => onStatus('slow'), SLOW_ANSWER_MS) };
+    currentProbe = probe;
+    lastProbeAt = Date.now();
+    const status = await probeProvider().then(
+      () => 'answering',
+      () => 'failing',
+    );
+    if (currentProbe !== probe) return;
+    cancelProbe();
+    onStatus(status);
+  }
+
+  function probeIfStale() {
+    if (!currentProbe && Date.now() - lastProbeAt >= PROBE_INTERVAL_MS) probeNow();
+  }
+
+  return { probeNow, probeIfStale, cancelProbe };
+}

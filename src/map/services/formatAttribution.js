@@ -1,0 +1,8 @@
+/** Joins `credits` into one line that names each body once: "© LINZ, DOC, Herenga ā Nuku". */
+export function formatAttribution(credits) {
+  const names = credits
+    .flatMap((credit) => (credit ?? '').replace(/<[^>]*>/g, '').split(/[,©]/))
+    .map((name) => name.trim())
+    .filter(Boolean);
+  return `© ${[...new Set(names)].join(', ')}`;
+}
