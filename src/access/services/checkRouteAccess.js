@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 import { appendPieces, classifyLegs, getLegsBbox, summarizeStretches } from './classifyRouteAccess';
 import { listRouteLegs } from './listRouteLegs';
 
@@ -33,10 +34,6 @@ function* generateChunks(lines) {
     }
     lineOffset += line.length;
   }
-}
-
-function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function throwIfAborted(signal) {
