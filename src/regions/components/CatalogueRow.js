@@ -1,0 +1,32 @@
+import { memo } from 'react';
+import { useStore } from 'zustand';
+
+import { useApp } from '../../app/useApp';
+import { formatByteCount } from '../../format/formatQuantity';
+import { containsBbox } from '../../geo/bbox';
+import Card from '../../ui/Card';
+import ListRow from '../../ui/ListRow';
+import { useRegionEstimate } from '../hooks/useRegionEstimate';
+import { isUsable } from '../services/regionStates';
+import LocatorMap from './LocatorMap';
+
+/** A region of the publisher's catalogue, with its size on `basemapId`. */
+function CatalogueRow({ entry, basemapId, onPress }) {
+  const { byteCount } = useRegionEstimate({ ...entry, basemapId });
+  const isDownloaded = useStore(useApp().regions.store, ({ regions }) =>
+    regions.some((region) => isUsable(region) && containsBbox(region.bbox, entry.bbox)),
+  );
+  const sizeText = isDownloaded ? 'On this phone' : `About ${formatByteCount(byteCount)}`;
+  return (
+    <Card isList>
+      <ListRow
+        title={entry.name}
+        subtitle={[sizeText, entry.description].filter(Boolean).join(' · ')}
+        leading={<LocatorMap bbox={entry.bbox} />}
+        onPress={() => onPress(entry)}
+      />
+    </Card>
+  );
+}
+
+export default memo(CatalogueRow);

@@ -1,0 +1,105 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp } from '../../app/useApp';
+import BaseMap from '../../basemaps/components/BaseMap';
+import MapCredits from '../../map/components/MapCredits';
+import Screen from '../../ui/Screen';
+import RegionForm from '../components/RegionForm';
+import SelectionRectangle from '../components/SelectionRectangle';
+import { useDefaultBasemapId } from '../hooks/useDefaultBasemapId';
+import { DEFAULT_MAX_ZOOM, DEFAULT_MIN_ZOOM, listDetailLevels } from '../services/detailLevels';
+import {
+  createDefaultSelection,
+  fitSelection,
+  getSelectionBbox,
+  moveCorner,
+} from '../services/selectionGeometry';
+
+const FORM_HEIGHT = 288;
+
+function AreaEditor({ preset, size }) {
+  const { map } = useApp();
+  const navigation = useNavigation();
+  const { minZoom = DEFAULT_MIN_ZOOM, maxZoom: presetMaxZoom = DEFAULT_MAX_ZOOM } = preset;
+  const [initialSelection] = useState(() =>
+    preset.bbox
+      ? fitSelection(preset.bbox, size)
+      : createDefaultSelection(map.store.getState().viewport, size),
+  );
+  const [camera, setCamera] = useState(initialSelection.camera);
+  const [rectangle, setRectangle] = useState(initialSelection.rectangle);
+  const [options, setOptions] = useState({
+    basemapId: useDefaultBasemapId(),
+    maxZoom: presetMaxZoom,
+  });
+  const bbox = useMemo(() => getSelectionBbox({ camera, rectangle }), [camera, rectangle]);
+
+  const dragCorner = useCallback(
+    (corner, offset) => setRectangle((current) => moveCorner(current, corner, offset, size)),
+    [size],
+  );
+
+  // Memoised, so that dragging and panning do not re-render the map.
+  const mapElement = useMemo(
+    () => (
+      <BaseMap
+        basemapId={options.basemapId}
+        initialCamera={initialSelection.camera}
+        onViewportMove={setCamera}
+        onViewportChange={setCamera}
+      />
+    ),
+    [options.basemapId, initialSelection],
+  );
+
+  function showRegionList() {
+    navigation.popToTop();
+    navigation.navigate('RegionsTab', { screen: 'Regions', pop: true });
+  }
+
+  return (
+    <>
+      <View style={[styles.map, size]}>
+        {mapElement}
+        <SelectionRectangle rectangle={rectangle} size={size} onMoveCorner={dragCorner} />
+        <MapCredits viewport={camera} style={styles.credits} />
+      </View>
+      <RegionForm
+        settings={{ ...options, bbox, minZoom: Math.min(minZoom, options.maxZoom) }}
+        initialName={preset.name}
+        detailLevels={listDetailLevels(presetMaxZoom)}
+        onChange={(changes) => setOptions({ ...options, ...changes })}
+        onQueued={showRegionList}
+      />
+    </>
+  );
+}
+
+/** Chooses a rectangle and downloads it. Optional params: `bbox`, `name`, `minZoom`, `maxZoom`. */
+export default function RegionAreaScreen() {
+  const { params = {} } = useRoute();
+  const [mapSize, setMapSize] = useState(null);
+
+  // The first layout fixes the map's size, so that the keyboard cannot change the selection.
+  function measureMap({ nativeEvent: { layout } }) {
+    if (mapSize || layout.height === 0) return;
+    const height = Math.max(layout.height * 0.45, layout.height - FORM_HEIGHT);
+    setMapSize({ width: layout.width, height });
+  }
+
+  return (
+    <Screen title="Choose an area" hasBackButton isScrollable={false}>
+      <View testID="region-area" style={styles.body} onLayout={measureMap}>
+        {mapSize && <AreaEditor preset={params} size={mapSize} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  map: { overflow: 'hidden' },
+  credits: { position: 'absolute', left: 8, right: 8, bottom: 4 },
+});
