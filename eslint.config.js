@@ -40,5 +40,7 @@ module.exports = defineConfig([
     files: ['*.config.js', ...NODE_DIRECTORIES.map((directory) => `${directory}/**`)],
     languageOptions: { globals: globals.node },
   },
+  // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+  { files: ['e2e/support/fixtures.js'], rules: { 'no-empty-pattern': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -5,12 +5,11 @@ import { startStandInServers } from '../../dev/servers/startStandInServers';
  * (with `PROVIDER_KEY`) replaces the stand-in map provider.
  */
 export async function startServers() {
-  const { STORE_DIRECTORY, PROVIDER_URL, PROVIDER_KEY } = process.env;
-  const servers = await startStandInServers({ storeDirectory: STORE_DIRECTORY });
+  const servers = await startStandInServers({ storeDirectory: process.env.STORE_DIRECTORY });
   const config = {
     ...servers.config,
-    mapProviderUrl: PROVIDER_URL ?? servers.config.mapProviderUrl,
-    mapProviderKey: PROVIDER_KEY ?? servers.config.mapProviderKey,
+    mapProviderUrl: process.env.PROVIDER_URL ?? servers.config.mapProviderUrl,
+    mapProviderKey: process.env.PROVIDER_KEY ?? servers.config.mapProviderKey,
   };
   return { ...servers, config };
 }
