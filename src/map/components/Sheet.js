@@ -75,6 +75,9 @@ export default function Sheet({
         accessible={false}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
+        // Sideways drags belong to the content: sliders, photo strips and charts.
+        activeOffsetY={[-8, 8]}
+        failOffsetX={[-12, 12]}
         enablePanDownToClose={isDismissible}
         animatedPosition={sheetTop}
         onClose={closeSheet}
