@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+
+import { useApp } from '../../app/useApp';
+import { EMPTY_COLLECTION, getSourceKey } from '../services/createSourceWriter';
+
+/** Returns the `data` (a file URI or a collection) and `visibility` of one map source of a layer. */
+export function useLayerSource(layerId, geometryType) {
+  const { sourceStore, preferences } = useApp().layers;
+  const data = useStore(sourceStore, (sources) => sources[getSourceKey(layerId, geometryType)]);
+  const isEnabled = useStore(preferences, (state) => state.enabled[layerId]);
+  return { data: data ?? EMPTY_COLLECTION, visibility: isEnabled ? 'visible' : 'none' };
+}

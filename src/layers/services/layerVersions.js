@@ -1,0 +1,65 @@
+import { intersectsBbox } from '../../geo/bbox';
+
+/**
+ * Describes one version of a layer from its manifest `entry` and its partition index.
+ * `levels` runs from full detail to the coarsest, and is empty for a layer of one file.
+ * A partition's key omits the version, so versions share the partitions that did not change.
+ */
+export function createLayerVersion(entry, partitions) {
+  const { id: layerId, version, url } = entry;
+  const files = partitions.map((partition) => ({
+    ...partition,
+    layerId,
+    key: `${layerId}:${partition.url}`,
+  }));
+  const minZooms = [...new Set(files.map((file) => file.minZoom))].sort((a, b) => b - a);
+  return {
+    layerId,
+    version,
+    entry,
+    overview: { layerId, url, key: `${layerId}@${version}` },
+    partitions: files,
+    levels: minZooms.map((minZoom) => ({
+      minZoom,
+      partitions: files.filter((file) => file.minZoom === minZoom),
+    })),
+  };
+}
+
+/** Returns every stored version of `layerId`, newest first. */
+export function listStoredVersions({ versions }, layerId) {
+  return versions
+    .filter((layerVersion) => layerVersion.layerId === layerId)
+    .sort((first, second) => second.version - first.version);
+}
+
+export function isLayerListed({ manifest }, layerId) {
+  return manifest?.layers.some((entry) => entry.id === layerId) ?? false;
+}
+
+/**
+ * Returns the versions that a query may read, newest first: none for a layer that has left the
+ * manifest, and none older than a single-file version, which is always complete.
+ */
+export function listReadableVersions(contents, layerId) {
+  if (!isLayerListed(contents, layerId)) return [];
+  const versions = listStoredVersions(contents, layerId);
+  const singleFileIndex = versions.findIndex((layerVersion) => layerVersion.levels.length === 0);
+  return singleFileIndex < 0 ? versions : versions.slice(0, singleFileIndex + 1);
+}
+
+export function filterByBbox(partitions, bbox) {
+  return partitions.filter((partition) => intersectsBbox(partition.bbox, bbox));
+}
+
+/** Returns the stored versions that a region's `claim` names. */
+export function listClaimedVersions({ versions }, claim) {
+  return versions.filter(({ layerId, version }) => claim.layerVersions[layerId] === version);
+}
+
+/** Returns the partitions of every level that a region's `claim` protects. */
+export function listClaimedPartitions(contents, claim) {
+  return listClaimedVersions(contents, claim).flatMap((layerVersion) =>
+    filterByBbox(layerVersion.partitions, claim.bbox),
+  );
+}
