@@ -29,6 +29,7 @@ const NODE_DIRECTORIES = [
   'tools',
   'src/database',
   'src/geo',
+  'src/layers/services',
 ];
 
 const sharedConfig = {

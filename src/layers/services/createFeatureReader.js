@@ -1,7 +1,13 @@
 import { LRUCache } from 'lru-cache';
 
-import { queryFeatureParts, queryRowIdsJson, queryRows, WORLD_BBOX } from './featureQueries';
-import { listReadableVersions } from './layerVersions';
+import {
+  queryFeatureParts,
+  queryRowIdsJson,
+  queryRows,
+  querySpecies,
+  WORLD_BBOX,
+} from './featureQueries';
+import { listReadableVersions, listStoredFiles } from './layerVersions';
 import { accessStoredFiles } from './openLayerCache';
 import { listLevelFiles, listUncoveredBboxes, selectDetailFiles } from './selectLayerFiles';
 
@@ -47,7 +53,7 @@ function listLevelsByDetail(versions) {
 /** Returns the rows of `parts` in the best level that has any, with that level's index. */
 function findBestParts(contents, versions, parts) {
   const filterParts = (files) => {
-    const fileIds = new Set(files.map((file) => contents.files.get(file.key)?.id));
+    const fileIds = new Set(listStoredFiles(contents, files).map((file) => file.id));
     return parts.filter((part) => fileIds.has(part.fileId));
   };
   const isPoint = (part) => part.geometryType === 'point';
@@ -141,5 +147,14 @@ export function createFeatureReader(cache) {
     });
   }
 
-  return { queryDetail, getFeature, listPoints };
+  /** Returns the species that the stored features of the layer's newest version name. */
+  function listSpecies(layerId) {
+    return cache.runTask((database, contents) => {
+      const [layerVersion] = listReadableVersions(contents, layerId);
+      const files = layerVersion ? [layerVersion.overview, ...layerVersion.partitions] : [];
+      return querySpecies(database, { files: listStoredFiles(contents, files), bbox: WORLD_BBOX });
+    });
+  }
+
+  return { queryDetail, getFeature, listPoints, listSpecies };
 }

@@ -9,8 +9,14 @@ import { parseManifest, parsePartitionIndex } from './parseManifest';
 
 const MAX_LAYER_FILE_BYTE_COUNT = 60e6;
 
+/** Returns the fault of a manifest request, or `null` when the file store is not the cause. */
 function getManifestFault(error) {
-  return getFileStoreFault(error) ?? (isNotFoundError(error) ? 'refused' : 'invalid');
+  if (error instanceof InvalidFileError || error.reason === 'tooLarge') return 'invalid';
+  return isNotFoundError(error) ? 'refused' : getFileStoreFault(error);
+}
+
+function isRedescribed(entry, stored) {
+  return entry.version === stored.version && JSON.stringify(entry) !== JSON.stringify(stored.entry);
 }
 
 /**
@@ -52,10 +58,7 @@ export function createLayerSync({ fileStore, cache, connectivity }) {
     const [stored] = listStoredVersions(cache.store.getState(), entry.id);
     if (!stored || entry.version > stored.version) {
       await downloadVersion(entry);
-    } else if (
-      entry.version === stored.version &&
-      JSON.stringify(entry) !== JSON.stringify(stored.entry)
-    ) {
+    } else if (isRedescribed(entry, stored)) {
       await cache.saveVersion({ ...stored, entry });
     }
   }
@@ -86,9 +89,7 @@ export function createLayerSync({ fileStore, cache, connectivity }) {
       store.setState({ fileStoreFault: null });
       result = await updateLayers(manifest);
     } catch (error) {
-      const isStoreError = error instanceof InvalidFileError || error.name === 'RequestError';
-      const isFault = isStoreError && error.reason !== 'cancelled';
-      result = { error, layerErrors: {}, fault: isFault ? getManifestFault(error) : null };
+      result = { error, layerErrors: {}, fault: getManifestFault(error) };
     }
     currentRun = null;
     store.setState({

@@ -1,10 +1,16 @@
 import pLimit from 'p-limit';
 
-import { getFileStoreFault, isNotFoundError } from '../../fileStore/getFileStoreFault';
+import { isNotFoundError } from '../../fileStore/getFileStoreFault';
+import { InvalidFileError } from '../../fileStore/InvalidFileError';
 import { padBbox } from '../../geo/bbox';
 import { RequestError } from '../../network/fetchResource';
 import { LAYER_IDS } from '../layerDefinitions';
-import { listClaimedPartitions, listClaimedVersions, listReadableVersions } from './layerVersions';
+import {
+  listClaimedPartitions,
+  listClaimedVersions,
+  listReadableVersions,
+  listStoredFiles,
+} from './layerVersions';
 
 // The access status looks this far around a position, including one on a region's edge.
 const REGION_MARGIN_M = 500;
@@ -20,6 +26,22 @@ function createClaim(contents, bbox) {
     bbox: padBbox(bbox, REGION_MARGIN_M),
     layerVersions: Object.fromEntries(versions.map(({ layerId, version }) => [layerId, version])),
   };
+}
+
+function listAbsentLayerIds(contents) {
+  return contents.manifest.layers
+    .map((entry) => entry.id)
+    .filter((layerId) => listReadableVersions(contents, layerId).length === 0);
+}
+
+function assertLayersUsable({ error, layerErrors }, contents) {
+  if (!contents.manifest) throw error ?? new Error('The layer cache has no manifest.');
+  for (const layerId of listAbsentLayerIds(contents)) {
+    const cause = layerErrors[layerId] ?? error;
+    // A bad file of a secondary layer must not block every download until it is republished.
+    const isBadFile = cause instanceof InvalidFileError || isNotFoundError(cause);
+    if (cause && (layerId === 'publicAccess' || !isBadFile)) throw cause;
+  }
 }
 
 /** Starts `operation` and stops waiting for it on abort; a shared download may still need it. */
@@ -53,19 +75,9 @@ export function createRegionData({ cache, sync }) {
 
   /** Synchronizes when a listed layer has no copy, and throws if the region would then lack it. */
   async function ensureLayersStored() {
-    const listAbsentIds = () =>
-      getContents()
-        .manifest.layers.map((entry) => entry.id)
-        .filter((layerId) => listReadableVersions(getContents(), layerId).length === 0);
-    const isReady = getContents().manifest && listAbsentIds().length === 0;
+    const isReady = getContents().manifest && listAbsentLayerIds(getContents()).length === 0;
     if (isReady && !sync.store.getState().isSynchronizing) return;
-    const { error, layerErrors } = await sync.synchronize();
-    if (!getContents().manifest) throw error ?? new Error('The layer cache has no manifest.');
-    for (const layerId of listAbsentIds()) {
-      const cause = layerErrors[layerId] ?? error;
-      // A bad file of a secondary layer must not block every download until it is republished.
-      if (cause && (layerId === 'publicAccess' || getFileStoreFault(cause))) throw cause;
-    }
+    assertLayersUsable(await sync.synchronize(), getContents());
   }
 
   async function storePartitions(partitions, { signal, onProgress }) {
@@ -127,8 +139,16 @@ export function createRegionData({ cache, sync }) {
     );
   }
 
+  /** Returns the size of the stored partitions that regions protect, counting shared ones once. */
+  function getRegionDataByteCount() {
+    const contents = getContents();
+    const partitions = contents.claims.flatMap((claim) => listClaimedPartitions(contents, claim));
+    return sumByteCounts([...new Set(listStoredFiles(contents, partitions))]);
+  }
+
   return {
     estimateRegionData,
+    getRegionDataByteCount,
     storeRegionData,
     discardPendingRegionData: (ownerId) => cache.updateClaims(ownerId, listCommittedClaims),
     releaseRegionData: (ownerId) => cache.updateClaims(ownerId, () => []),

@@ -29,6 +29,16 @@ export async function queryCollectionText(database, filter) {
   return (await database.getFirst(sql, listParameters(filter))).text;
 }
 
+/** Returns the distinct species of the matching rows, sorted. */
+export async function querySpecies(database, filter) {
+  const sql = `
+    SELECT DISTINCT species.value AS name
+    FROM (SELECT properties ${MATCHING_FEATURES}) AS feature,
+      json_each(feature.properties, '$.species') AS species
+    ORDER BY name`;
+  return (await database.getAll(sql, listParameters(filter))).map((row) => row.name);
+}
+
 /** Returns the row id, file id and geometry type of every stored part of `featureId`. */
 export function queryFeatureParts(database, featureId) {
   return database.getAll(

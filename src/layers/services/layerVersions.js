@@ -48,6 +48,11 @@ export function listReadableVersions(contents, layerId) {
   return singleFileIndex < 0 ? versions : versions.slice(0, singleFileIndex + 1);
 }
 
+/** Returns the cache records of those `files` that are stored. */
+export function listStoredFiles(contents, files) {
+  return files.map((file) => contents.files.get(file.key)).filter(Boolean);
+}
+
 export function filterByBbox(partitions, bbox) {
   return partitions.filter((partition) => intersectsBbox(partition.bbox, bbox));
 }

@@ -9,6 +9,7 @@ import {
   writeManifest,
   writeVersion,
 } from './cacheStatements';
+import { listStoredFiles } from './layerVersions';
 import { isCorruptionError, openCacheDatabase, recreateCacheDatabase } from './openCacheDatabase';
 import { planEviction } from './planEviction';
 
@@ -42,6 +43,7 @@ export async function openLayerCache(sqlite, { maxByteCount = DEFAULT_MAX_BYTE_C
         return await task(database, store.getState());
       } catch (error) {
         if (isCorruptionError(error)) await rebuildCache();
+        if (error.message.includes('disk is full')) error.code = 'DISK_FULL';
         throw error;
       }
     });
@@ -113,7 +115,7 @@ async function applyEviction(transaction, contents, maxByteCount) {
 /** Inside a task: returns the records of those `files` that are stored, and marks them as used. */
 export async function accessStoredFiles(database, contents, files) {
   const now = Date.now();
-  const records = files.map((file) => contents.files.get(file.key)).filter(Boolean);
+  const records = listStoredFiles(contents, files);
   const staleRecords = records.filter((file) => now - file.lastUsedAt > LAST_USED_RESOLUTION_MS);
   if (staleRecords.length > 0) {
     staleRecords.forEach((record) => Object.assign(record, { lastUsedAt: now }));

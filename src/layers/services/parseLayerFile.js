@@ -1,4 +1,5 @@
 import { ACCESS_TYPES } from '../../access/accessTypes';
+import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 import { InvalidFileError } from '../../fileStore/InvalidFileError';
 import { getCoordinatesBbox } from '../../geo/bbox';
 import { sanitizeProperties } from './sanitizeProperties';
@@ -84,7 +85,7 @@ export async function parseLayerFile(content, file) {
   const batches = [];
   for (const batch of generateRowBatches(content, file)) {
     batches.push(batch);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return batches;
 }

@@ -69,7 +69,12 @@ const manifestSchema = z.object({
 
 const partitionIndexSchema = z.object({
   partitions: z.array(
-    z.object({ url: textSchema, bbox: bboxSchema, minZoom: zoomSchema, byteCount: byteCountSchema }),
+    z.object({
+      url: textSchema,
+      bbox: bboxSchema,
+      minZoom: zoomSchema,
+      byteCount: byteCountSchema,
+    }),
   ),
 });
 
