@@ -40,7 +40,7 @@ const ruleSchema = z.preprocess(
       split: patternSchema.optional(),
       extract: patternSchema.optional(),
       omit: patternSchema.optional(),
-      case: z.enum(['title', 'sentence']).optional(),
+      case: z.enum(['title', 'sentence', 'lower']).optional(),
       replace: z.array(z.tuple([patternSchema, z.string()])).default([]),
       map: z.record(z.string(), scalarSchema).optional(),
     })

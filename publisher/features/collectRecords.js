@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { formatNumber } from '../../src/format/formatQuantity';
+import { hashContent } from '../output/createHashedFile';
 import { PublishError } from '../PublishError';
 import { readRows } from '../sources/readRows';
 import { convertRow } from './convertRow';
@@ -24,12 +25,14 @@ function listReferencedFields({ idField, coordinateFields = [], exclude, fields 
 }
 
 /** Returns a function that gives the reason why a feature of `source` is a duplicate, if it is. */
-function createDuplicateCheck(source, { records, suppressedGeometries, ids }) {
+function createDuplicateCheck(source, { records, suppressedGeometries, propertyHashById }) {
   const distanceM = source.duplicateDistanceM;
   const suppressedIndex = createDuplicateIndex(distanceM ? suppressedGeometries : [], distanceM);
   const publishedIndex = createDuplicateIndex(distanceM ? records.map(parseRecord) : [], distanceM);
   return (feature) => {
-    if (ids.has(feature.id)) return 'same id as an earlier row';
+    if (propertyHashById.has(feature.id)) {
+      return feature.isIdDerived ? 'identical to an earlier row' : 'same id as an earlier row';
+    }
     if (suppressedIndex.measureOverlap(feature) >= MIN_SUPPRESSED_OVERLAP) {
       return 'same position as a feature that an earlier source excludes';
     }
@@ -64,8 +67,20 @@ function assertFileIsUsable(report, source, fieldNames, filePath) {
   }
 }
 
+/** Gives a feature its own id when it shares its geometry, but not its properties, with another. */
+function disambiguateId(feature, propertyHashById) {
+  const propertyHash = hashContent(JSON.stringify(feature.properties));
+  const earlierHash = propertyHashById.get(feature.id) ?? propertyHash;
+  const isAmbiguous = feature.isIdDerived && earlierHash !== propertyHash;
+  return {
+    ...feature,
+    propertyHash,
+    id: isAmbiguous ? `${feature.id}-${propertyHash}` : feature.id,
+  };
+}
+
 function addFeature(collection, feature, source) {
-  collection.ids.add(feature.id);
+  collection.propertyHashById.set(feature.id, feature.propertyHash);
   const records = source.generalisedOnly ? collection.generalisedOnlyRecords : collection.records;
   records.push(...createRecords(feature));
 }
@@ -90,7 +105,8 @@ async function collectFile(collection, file, source, { schemaByKind, inputDirect
       log(`  ${file}: ${formatNumber(report.readCount)} rows so far`);
     }
     for (const name of Object.keys(row.properties)) fieldNames.add(name);
-    const { feature, skipReason, suppressedGeometry } = convertLocatedRow(row);
+    const { feature: rowFeature, skipReason, suppressedGeometry } = convertLocatedRow(row);
+    const feature = rowFeature && disambiguateId(rowFeature, collection.propertyHashById);
     if (suppressedGeometry) collection.suppressedGeometries.push(suppressedGeometry);
     const reason = skipReason ?? findDuplicateReason(feature);
     if (reason) {
@@ -114,7 +130,7 @@ export async function collectRecords(sources, options) {
     records: [],
     generalisedOnlyRecords: [],
     suppressedGeometries: [],
-    ids: new Set(),
+    propertyHashById: new Map(),
   };
   const reports = [];
   for (const source of sources) {

@@ -35,11 +35,10 @@ function measureGeometry({ kind, parts: coordinates }) {
     : { areaM2: Math.round(measureAreaM2({ type: 'MultiPolygon', coordinates })) };
 }
 
-/** Exports renumber their rows, so a mapped source without `idField` is identified by content. */
-function deriveId(row, source, { properties, parts }) {
-  const passedId = source.fields ? undefined : row.id;
-  const sourceId = String((source.idField ? row.properties[source.idField] : passedId) ?? '');
-  return source.idPrefix + (sourceId || hashContent(JSON.stringify([properties.title, parts])));
+/** Agencies renumber GeoJSON ids in each export, so only an unmapped source's ids are used. */
+function readSourceId(row, source) {
+  if (source.idField) return String(row.properties[source.idField] ?? '');
+  return source.fields ? '' : String(row.id ?? '');
 }
 
 function convertIncludedRow(row, source, geometry, schema) {
@@ -53,8 +52,9 @@ function convertIncludedRow(row, source, geometry, schema) {
     ...validateProperties(mappedProperties, schema, source),
     ...measureGeometry(geometry),
   };
-  const id = deriveId(row, source, { properties, parts });
-  return { feature: { id, properties, kind: geometry.kind, parts } };
+  const sourceId = readSourceId(row, source);
+  const id = source.idPrefix + (sourceId || hashContent(JSON.stringify(parts)));
+  return { feature: { id, isIdDerived: !sourceId, properties, kind: geometry.kind, parts } };
 }
 
 /**

@@ -16,6 +16,7 @@ const convertHtmlToText = compile({
 const CASE_CONVERTERS = {
   title: (text) =>
     text.toLowerCase().replace(/(?<![\p{L}\d'’])\p{L}/gu, (letter) => letter.toUpperCase()),
+  lower: (text) => text.toLowerCase(),
   sentence: (text) => text.charAt(0).toUpperCase() + text.slice(1).toLowerCase(),
 };
 

@@ -15,6 +15,15 @@ import { runMapshaper } from '../geometry/runMapshaper';
 
 const SHAPEFILE_EXTENSIONS = ['.shp', '.shx', '.dbf', '.prj', '.cpg'];
 
+const CSV_OPTIONS = {
+  columns: true,
+  // DOC's export has quotes inside unquoted fields.
+  relax_quotes: true,
+  skip_empty_lines: true,
+  skip_records_with_empty_values: true,
+  trim: true,
+};
+
 const getExtension = (fileName) => path.extname(fileName).toLowerCase();
 
 async function readText(stream) {
@@ -49,9 +58,8 @@ async function* readJson(stream, source) {
 }
 
 async function* readCsv(stream) {
-  const options = { columns: true, skip_empty_lines: true, skip_records_with_empty_values: true };
   const text = (await readText(stream)).replace(/\r\n?/g, '\n');
-  for (const properties of parseCsv(text, { ...options, trim: true })) yield { properties };
+  for (const properties of parseCsv(text, CSV_OPTIONS)) yield { properties };
 }
 
 async function* readGpx(stream) {
