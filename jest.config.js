@@ -14,6 +14,8 @@ const TRANSFORMED_PACKAGES = [
   'flatqueue',
   'cheap-ruler',
   'suncalc',
+  'd3-array',
+  'internmap',
   'htmlparser2',
   'entities',
   'dom(handler|utils|elementtype|-serializer)',

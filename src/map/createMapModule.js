@@ -26,6 +26,8 @@ const IDLE_INTERFACE = {
 
 function createInterfaceActions(store) {
   let sheetCount = 0;
+  const requestCamera = (cameraTarget) =>
+    store.setState((state) => ({ cameraTarget, cameraRequestCount: state.cameraRequestCount + 1 }));
   return {
     openSheet(type, params = {}) {
       sheetCount += 1;
@@ -34,8 +36,10 @@ function createInterfaceActions(store) {
     closeSheet: () => store.setState({ sheet: null, cameraTarget: null }),
     setTool: (tool) => store.setState({ ...IDLE_INTERFACE, tool }),
     setPanLocked: (isPanLocked) => store.setState({ isPanLocked }),
-    showPoint: (coordinates, zoom) => store.setState({ cameraTarget: { coordinates, zoom } }),
-    showBounds: (bbox) => store.setState({ cameraTarget: { bbox } }),
+    showPoint: (coordinates, zoom) => requestCamera({ coordinates, zoom }),
+    showBounds: (bbox) => requestCamera({ bbox }),
+    /** Like `showPoint`, but leaves `cameraRequestCount`, whose change ends follow mode, alone. */
+    followPoint: (coordinates, zoom) => store.setState({ cameraTarget: { coordinates, zoom } }),
     resetInterface: () => store.setState(IDLE_INTERFACE),
   };
 }
@@ -78,6 +82,7 @@ export async function createMapModule(app) {
     isReady: false,
     isVisible: false,
     userPanCount: 0,
+    cameraRequestCount: 0,
     pressOverride: null,
     panGesture: null,
   }));
