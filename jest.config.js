@@ -19,7 +19,7 @@ const TRANSFORMED_PACKAGES = [
   'htmlparser2',
   'entities',
   'dom(handler|utils|elementtype|-serializer)',
-  '@exodus',
+  '@kayahr',
 ];
 
 // Tests in these directories run without React Native, which starts faster.
