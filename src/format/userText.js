@@ -1,15 +1,9 @@
-import { z } from 'zod';
+import { validateName } from './validateName';
 
-export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
 
 // XML 1.0 cannot hold these characters, so text that contains one could not be exported.
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
-
-/** Counts code points, so a character outside the basic plane counts once. */
-export function countCharacters(text) {
-  return Array.from(text).length;
-}
 
 /** Returns `text` trimmed, composed (NFC), with `\n` line ends and no control characters. */
 export function normalizeNote(text) {
@@ -29,22 +23,14 @@ export function truncateText(text, maxLength) {
   return `${keptText.trimEnd()}…`;
 }
 
-/** The name of a route or waypoint. */
-export const nameSchema = z
-  .string()
-  .overwrite(normalizeName)
-  .min(1, 'Enter a name.')
-  .refine(
-    (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-  );
+/** Returns the message for a `note` that is too long, otherwise `null`. */
+export function validateNote(note) {
+  return [...note.trim()].length > MAX_NOTE_LENGTH ? 'Use 2,000 characters or fewer.' : null;
+}
 
-export const noteSchema = z
-  .string()
-  .overwrite(normalizeNote)
-  .refine((note) => countCharacters(note) <= MAX_NOTE_LENGTH, 'Use 2,000 characters or fewer.');
-
-/** Returns the first message that `schema` has for `value`, or `null` when it is valid. */
-export function getValidationMessage(schema, value) {
-  return schema.safeParse(value).error?.issues[0].message ?? null;
+/** Returns `text` normalised as a name, or throws when it is not a valid one. */
+export function parseName(text) {
+  const name = normalizeName(text);
+  if (validateName(name)) throw new RangeError(`Name "${name}" must have 1 to 60 characters.`);
+  return name;
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { nameSchema } from '../format/userText';
+import { parseName, truncateText } from '../format/userText';
+import { MAX_NAME_LENGTH } from '../format/validateName';
 import { simplifyLine } from '../geo/simplifyLine';
 import { createDrawing, hasUnsavedWork } from './services/createDrawing';
 import { createRoute } from './services/createRoute';
@@ -17,6 +18,7 @@ import {
 /**
  * Saved routes and the drawing in progress.
  * `store` holds `{ routes }` without geometry; `loadLines(routeId)` reads that on demand.
+ * `accessStore` passes the stretches of the running access checks to the map.
  */
 export async function createRoutesModule(app) {
   const { userDatabase, services } = app;
@@ -84,7 +86,12 @@ export async function createRoutesModule(app) {
     const lines = await loadLines(routeId);
     const line = simplifyLine(lines[lineIndex], MAX_VERTEX_COUNT);
     const shape = convertToShape({ lines: [line], closed });
-    drawing.resetDrawing({ shape, name: `Copy of ${name}`, hasChanges: true });
+    drawing.resetDrawing({ shape, name: truncateText(`Copy of ${name}`, MAX_NAME_LENGTH), hasChanges: true });
+  }
+
+  function showRoute(routeId) {
+    app.map.openSheet('route', { routeId });
+    app.map.showBounds(getRoute(routeId).bbox);
   }
 
   function start() {
@@ -95,7 +102,9 @@ export async function createRoutesModule(app) {
     store,
     drawing,
     mapFileStore: mapFile.store,
+    accessStore: createStore(() => ({ stretchesByCheckId: {} })),
     getRoute,
+    showRoute,
     loadLines,
     reloadRoutes,
     saveDrawing,
@@ -103,7 +112,7 @@ export async function createRoutesModule(app) {
     editRoute,
     editRouteCopy,
     renameRoute: async (routeId, name) =>
-      updateRoute(routeId, { name: nameSchema.parse(name), updatedAt: new Date().toISOString() }),
+      updateRoute(routeId, { name: parseName(name), updatedAt: new Date().toISOString() }),
     setRouteVisible: (routeId, visible) => updateRoute(routeId, { visible }),
     start,
   };

@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { nameSchema, noteSchema } from '../format/userText';
+import { normalizeNote, parseName } from '../format/userText';
 import { roundPosition } from '../geo/positions';
 import {
   deleteWaypointRow,
@@ -9,17 +8,17 @@ import {
   selectWaypoints,
   updateWaypointDetails,
 } from './services/waypointRepository';
-import { WAYPOINT_ICONS } from './waypointIcons';
 
-const detailsSchema = z.object({
-  name: nameSchema,
-  icon: z.enum(WAYPOINT_ICONS.map(({ id }) => id)),
-  note: noteSchema,
-});
+const WAYPOINT_ZOOM = 14;
+
+function normalizeDetails({ name, icon, note }) {
+  return { name: parseName(name), icon, note: normalizeNote(note) };
+}
 
 /** Waypoints, which users see as "Saved places". `store` holds `{ waypoints }`, newest first. */
-export async function createWaypointsModule({ userDatabase, services }) {
+export async function createWaypointsModule({ userDatabase, services, map }) {
   const store = createStore(() => ({ waypoints: [] }));
+  const getWaypoint = (waypointId) => store.getState().waypoints.find(({ id }) => id === waypointId);
 
   async function reloadWaypoints() {
     store.setState({ waypoints: await selectWaypoints(userDatabase) });
@@ -28,7 +27,7 @@ export async function createWaypointsModule({ userDatabase, services }) {
   /** Saves a waypoint with `details` (`{ name, icon, note }`) and returns its id. */
   async function addWaypoint(coordinates, details) {
     const waypoint = {
-      ...detailsSchema.parse(details),
+      ...normalizeDetails(details),
       id: services.device.createId(),
       coordinates: roundPosition(coordinates),
       createdAt: new Date().toISOString(),
@@ -39,7 +38,7 @@ export async function createWaypointsModule({ userDatabase, services }) {
   }
 
   async function updateWaypoint(waypointId, details) {
-    await updateWaypointDetails(userDatabase, { ...detailsSchema.parse(details), id: waypointId });
+    await updateWaypointDetails(userDatabase, { ...normalizeDetails(details), id: waypointId });
     await reloadWaypoints();
   }
 
@@ -48,10 +47,16 @@ export async function createWaypointsModule({ userDatabase, services }) {
     await reloadWaypoints();
   }
 
+  function showWaypoint(waypointId) {
+    map.openSheet('waypoint', { waypointId });
+    map.showPoint(getWaypoint(waypointId).coordinates, WAYPOINT_ZOOM);
+  }
+
   await reloadWaypoints();
   return {
     store,
-    getWaypoint: (waypointId) => store.getState().waypoints.find(({ id }) => id === waypointId),
+    getWaypoint,
+    showWaypoint,
     reloadWaypoints,
     addWaypoint,
     updateWaypoint,

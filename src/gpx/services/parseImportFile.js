@@ -1,4 +1,8 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import '@kayahr/text-encoding/encodings/utf-8';
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/windows-1252';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 
 import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 import { normalizeName } from '../../format/userText';
@@ -12,7 +16,12 @@ export const MAX_ITEM_COUNT = 10000;
 
 const CHUNK_BYTE_COUNT = 32768;
 const DECLARATION_BYTE_COUNT = 100;
-const SINGLE_BYTE_DECLARATION = /^\s*<\?xml[^>]*encoding=["'](iso-8859-1|windows-125\d)["']/i;
+// XML states its encoding with a byte order mark or in its declaration, and is otherwise UTF-8.
+const STATED_ENCODINGS = [
+  { label: 'utf-16le', pattern: /^\xFF\xFE/ },
+  { label: 'utf-16be', pattern: /^\xFE\xFF/ },
+  { label: 'windows-1252', pattern: /^\s*<\?xml[^>]*encoding=.(iso-8859-1|windows-1252)\b/i },
+];
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 
 function checkByteCount(byteCount) {
@@ -26,10 +35,8 @@ function checkByteCount(byteCount) {
 async function streamRecords(bytes, { onRecord, onProgress, signal }) {
   const header = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTE_COUNT));
   if (header.startsWith(ZIP_SIGNATURE)) throw new ImportError('archive', 'The file is a zip.');
-  // As XML specifies: the byte order mark, then the declaration, then UTF-8.
-  const decoder = new TextDecoder(
-    getBOMEncoding(bytes) ?? SINGLE_BYTE_DECLARATION.exec(header)?.[1] ?? 'utf-8',
-  );
+  const encoding = STATED_ENCODINGS.find(({ pattern }) => pattern.test(header));
+  const decoder = new TextDecoder(encoding?.label ?? 'utf-8');
   const parser = createRecordParser(onRecord);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);

@@ -41,11 +41,11 @@ export async function createDrawing(keyValueStorage) {
     store.setState({ shape: { ...shape, ...shapeChanges }, hasChanges: true });
   }
 
-  /** Appends a vertex and returns `true`, or returns `false` at the vertex limit. */
-  function addVertex(position) {
+  /** Inserts a vertex, by default at the end. It returns `false` at the vertex limit. */
+  function addVertex(position, index = getShape().vertices.length) {
     const { vertices } = getShape();
     if (vertices.length >= MAX_VERTEX_COUNT) return false;
-    applyEdit({ vertices: [...vertices, roundPosition(position)] });
+    applyEdit({ vertices: [...vertices.slice(0, index), roundPosition(position), ...vertices.slice(index)] });
     return true;
   }
 
