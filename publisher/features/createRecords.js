@@ -21,13 +21,15 @@ function measureSizeM(kind, geometry) {
 export function createRecords({ id, properties, kind, parts }) {
   return listGeometries({ kind, parts }).map((geometry) => {
     const text = JSON.stringify({ type: 'Feature', id, properties, geometry });
+    const bbox = getCoordinatesBbox(geometry.coordinates);
     return {
       id,
       kind,
       title: properties.title,
       text,
       byteCount: Buffer.byteLength(text),
-      bbox: getCoordinatesBbox(geometry.coordinates),
+      bbox,
+      extentDegrees: Math.max(bbox[2] - bbox[0], bbox[3] - bbox[1]),
       sizeM: measureSizeM(kind, geometry),
     };
   });

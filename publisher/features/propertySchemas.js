@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { ACCESS_TYPES } from '../../src/access/accessTypes';
+import { isWebUrl } from '../../src/fileStore/isWebUrl';
 
 export const ACCESS_TYPE_IDS = ACCESS_TYPES.map(({ id }) => id);
-export const webUrlSchema = z.url({ protocol: /^https?$/ });
+export const webUrlSchema = z.string().refine(isWebUrl, 'expected an http or https URL');
 
 const textSchema = z.coerce.string();
 const countSchema = z.coerce.number().int().nonnegative();

@@ -37,7 +37,7 @@ async function createPartitionedFiles(layer, directory, { points, shapes, coarse
   const regionalRecords = generaliseRecords(districtRecords, REGIONAL_LEVEL);
   const overviewRecords = [...points, ...(await createOverviewRecords(layer, regionalRecords))];
   // The app rejects a layer file without features.
-  if (overviewRecords.length === 0) overviewRecords.push(...selectLargestRecords(shapes, 0));
+  if (overviewRecords.length === 0) overviewRecords.push([...shapes].sort(compareIds)[0]);
 
   log('  partitioning');
   const createGeneralisedFiles = (records, { minZoom }) =>

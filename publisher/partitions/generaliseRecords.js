@@ -5,7 +5,7 @@ import { compareIds, createRecords, parseRecord } from '../features/createRecord
 import { simplifyParts } from '../geometry/simplifyParts';
 
 // A cell is 256 screen points wide at the level's minZoom. A 430 × 932 viewport, scaled by 1.5,
-// touches at most 4 × 7 cells, which bounds a query at 2.8 MB.
+// spans 2.5 × 5.5 cells and touches at most 4 × 7.
 const CELL_BYTE_COUNT = 100000;
 
 function dropSmallHoles([shell, ...holes], minSizeM) {
@@ -26,27 +26,38 @@ export function generaliseRecords(records, level) {
   });
 }
 
-/** Returns the largest record and as many of the next largest as fit in `maxByteCount`. */
+/** Returns the records that fit in `maxByteCount`, preferring the largest. */
 export function selectLargestRecords(records, maxByteCount) {
-  let byteCount = 0;
+  let freeByteCount = maxByteCount;
   return [...records]
     .sort((first, second) => second.sizeM - first.sizeM || compareIds(first, second))
-    .filter((record, index) => {
-      byteCount += record.byteCount;
-      return index === 0 || byteCount <= maxByteCount;
+    .filter(({ byteCount }) => {
+      if (byteCount > freeByteCount) return false;
+      freeByteCount -= byteCount;
+      return true;
     });
 }
 
-/** Drops the smallest records wherever they are too dense for a viewport query at `minZoom`. */
+/**
+ * Drops the smallest records wherever they are too dense for a viewport query at `minZoom`. Records
+ * that span more than half a cell are few and conspicuous, so they always stay.
+ */
 export function thinRecords(records, minZoom) {
+  const cellZoom = minZoom + 1;
+  const halfCellDegrees = 360 / 2 ** cellZoom / 2;
+  const wideRecords = [];
   const recordsByCell = new Map();
   for (const record of records) {
-    const cellPosition = convertToTilePosition(getBboxCenter(record.bbox), minZoom + 1);
-    const cellKey = cellPosition.map(Math.floor).join();
-    if (!recordsByCell.has(cellKey)) recordsByCell.set(cellKey, []);
-    recordsByCell.get(cellKey).push(record);
+    if (record.extentDegrees > halfCellDegrees) {
+      wideRecords.push(record);
+      continue;
+    }
+    const cell = convertToTilePosition(getBboxCenter(record.bbox), cellZoom).map(Math.floor).join();
+    if (!recordsByCell.has(cell)) recordsByCell.set(cell, []);
+    recordsByCell.get(cell).push(record);
   }
-  return [...recordsByCell.values()].flatMap((cellRecords) =>
+  const selectedRecords = [...recordsByCell.values()].flatMap((cellRecords) =>
     selectLargestRecords(cellRecords, CELL_BYTE_COUNT),
   );
+  return [...wideRecords, ...selectedRecords];
 }

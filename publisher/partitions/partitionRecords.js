@@ -21,7 +21,8 @@ function chunkRecords(records, maxByteCount) {
 
 function partitionCell(records, cell, maxByteCount) {
   if (records.length === 0) return [];
-  if (sumByteCounts(records) <= maxByteCount) return [records];
+  // The root always splits, which separates the Chatham Islands from the eastern hemisphere.
+  if (cell !== ROOT_CELL && sumByteCounts(records) <= maxByteCount) return [records];
 
   const size = cell.size / 2;
   const recordsByQuadrant = [[], [], [], []];
@@ -29,11 +30,9 @@ function partitionCell(records, cell, maxByteCount) {
   // partition of small neighbours. This also ends the recursion.
   const wideRecords = [];
   for (const record of records) {
-    const [minLon, minLat, maxLon, maxLat] = record.bbox;
     const [longitude, latitude] = getBboxCenter(record.bbox);
     const quadrant = Number(longitude >= cell.x + size) + 2 * Number(latitude >= cell.y + size);
-    const isWide = Math.max(maxLon - minLon, maxLat - minLat) > size;
-    (isWide ? wideRecords : recordsByQuadrant[quadrant]).push(record);
+    (record.extentDegrees > size ? wideRecords : recordsByQuadrant[quadrant]).push(record);
   }
   const quadrantPartitions = recordsByQuadrant.flatMap((quadrantRecords, quadrant) => {
     const x = cell.x + (quadrant % 2) * size;
