@@ -41,7 +41,7 @@ export function createLineworkLayers(palette) {
   );
   const getRoadWidth = (casingWidth) =>
     scaleWithZoom(
-      selectByKind('highway', 1.6 + casingWidth, 0.4 + casingWidth / 2),
+      selectByKind('highway', 1.6 + casingWidth, 0.6 + casingWidth),
       selectByKind('highway', 10 + casingWidth, 6 + casingWidth),
     );
   const roadColor = selectByKind('highway', palette.highway, palette.road);

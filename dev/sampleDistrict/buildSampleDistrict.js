@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { createBasemapLayers } from './createBasemapLayers';
 import { createTerrain } from './createTerrain';
 import { getDistrictPaths } from './prepareSampleDistrict';
+import { writeSampleStore } from './writeSampleStore';
 
 async function buildSampleDistrict(outputDirectory) {
   const paths = getDistrictPaths(outputDirectory);
@@ -10,7 +11,7 @@ async function buildSampleDistrict(outputDirectory) {
   fs.writeFileSync(paths.elevationPath, terrain.elevations);
   fs.writeFileSync(paths.shadePath, terrain.shades);
   fs.writeFileSync(paths.basemapPath, JSON.stringify(createBasemapLayers(terrain)));
-  fs.mkdirSync(paths.storeDirectory);
+  await writeSampleStore(outputDirectory, paths.storeDirectory);
 }
 
 buildSampleDistrict(process.argv[2]);

@@ -14,7 +14,7 @@ import {
 
 const CONTOUR_INTERVAL_M = 40;
 const INDEX_CONTOUR_INTERVAL_M = 200;
-const BUSHLINE_M = 1080;
+const BUSHLINE_M = 940;
 const PADDOCK_SIZE_KM = 0.36;
 
 /** Returns the polygons within which `grid` is at least `threshold`. */

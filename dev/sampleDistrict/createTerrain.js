@@ -3,6 +3,12 @@ import { CELL_SIZE_KM, COLUMN_COUNT, createDistanceGrid, createGrid } from './gr
 import { getDistance, sampleNoise } from './shapes';
 
 const PEAK_POSITIONS = PLACES.filter(({ kind }) => kind === 'Peak').map(({ position }) => position);
+// Stands of trees on the farmland, as [x, y, radius].
+const REMNANTS = [
+  [-0.45, -0.25, 0.35],
+  [2.4, -3.5, 0.6],
+  [-2.2, -6.5, 0.9],
+];
 
 /** The smoothstep function: 0 at `start`, 1 at `end`. */
 function smoothStep(start, end, value) {
@@ -23,8 +29,8 @@ export function getRangeDepth(x, y) {
 
 /** Returns 1 in the district, falling to 0 at its rounded border. */
 export function getDistrictWeight(x, y) {
-  const radius = Math.sqrt(Math.hypot((x / 13.6) ** 2, (y / 11.6) ** 2));
-  return smoothStep(0.97, 0.62, radius + 0.03 * sampleNoise(x / 3, y / 3));
+  const radius = Math.cbrt(Math.abs(x / 13.4) ** 3 + Math.abs(y / 11.4) ** 3);
+  return smoothStep(0.97, 0.62, radius + 0.06 * sampleNoise(x / 4, y / 4));
 }
 
 /** Creates a grid of the distance inland from the coast, which is 0 at sea. */
@@ -78,7 +84,12 @@ export function createTerrain() {
   const bushDensities = createGrid((x, y, index) => {
     const rangeDensity = Math.max(-0.8, Math.min(1.6, getRangeDepth(x, y) + 0.2));
     const gullyDensity = 0.55 * smoothStep(0.2, 0, creekDistances[index]);
-    const density = rangeDensity + gullyDensity + 0.42 * sampleFractalNoise(x + 40, y, 1.7);
+    const remnantDistances = REMNANTS.map(
+      ([cx, cy, radius]) => getDistance([cx, cy], [x, y]) / radius,
+    );
+    const remnantDensity = 1.6 * smoothStep(1.6, 0.4, Math.min(...remnantDistances));
+    const density =
+      rangeDensity + gullyDensity + remnantDensity + 0.42 * sampleFractalNoise(x + 40, y, 1.7);
     const weight = getDistrictWeight(x, y) * smoothStep(0, 0.4, inlandDistances[index]);
     return density - 3 * (1 - weight) ** 2;
   });

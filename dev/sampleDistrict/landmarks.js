@@ -3,12 +3,12 @@ import { convertToBbox, convertToCoordinates } from './projection';
 export const INITIAL_CAMERA = { center: convertToCoordinates([0, 0.3]), zoom: 12 };
 
 /** The access layer's `coverage`: outside it the app has no access data. */
-export const DISTRICT_BBOX = convertToBbox(-12, -10, 12, 10);
+export const DISTRICT_BBOX = convertToBbox(-13.5, -11.5, 13.5, 11.5);
 
 /** A small download area that holds `hut`, `track`, `conservationLand` and `noAccess`. */
 export const VALLEY_BBOX = convertToBbox(-2.4, -0.6, 2.2, 3.8);
 
-function createLandmark(x, y, title) {
+export function createLandmark(x, y, title) {
   return { position: [x, y], coordinates: convertToCoordinates([x, y]), title };
 }
 
@@ -22,14 +22,18 @@ export const LANDMARKS = {
   marginalStrip: createLandmark(1.2, 1.3, 'Kārearea Stream Marginal Strip'),
   reserve: createLandmark(-0.45, -0.3, 'Kahikatea Bush Scenic Reserve'),
   esplanade: createLandmark(-0.5, -2.4, 'Outlet Creek Esplanade Reserve'),
-  easement: createLandmark(-1.6, 0.1, 'Tōtara Knob Easement'),
+  easement: createLandmark(3.1, 2, 'Woolshed Easement'),
   legalRoad: createLandmark(2.2, -0.6, 'Station Road'),
   unformedRoad: createLandmark(2, 0.9, 'Old Coach Road'),
   other: createLandmark(2.3, -3.4, 'Mill Forest Public Access Area'),
+  // Unlike `conservationLand`, this is in no hunting area.
+  ecologicalArea: createLandmark(-7.6, 2.6, 'Whio Ecological Area'),
   // 10 m inside the straight southern boundary of the forest park.
   nearEdge: createLandmark(-1.1, 0.91, 'Pūkohu Forest Park'),
   // Farmland over 300 m from any access land.
   noAccess: createLandmark(1.45, 0, null),
+  // The centre of a hole in the ecological area.
+  enclave: createLandmark(-6.15, 1.9, null),
   outsideCoverage: createLandmark(-20, 0, null),
 
   hut: createLandmark(-0.9, 2.6, 'Whio Forks Hut'),
@@ -42,7 +46,7 @@ export const LANDMARKS = {
     'Pūkohu Tramping and Mountaineering Club Golden Jubilee Memorial Hut and West Whio Stream Day Shelter',
   ),
 
-  // Each is a vertex of its track.
+  // Each is within 1 m of its track.
   track: createLandmark(0.25, 2.6, 'Pūkohu Summit Track'),
   multiPartTrack: createLandmark(-4.3, 2.9, 'Whio Stream Route'),
   nationalTrail: createLandmark(-2.5, -2.4, 'Long Pathway: Pūkohu Crossing'),

@@ -6,12 +6,14 @@ import { promisify } from 'node:util';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'sample-district');
-const SOURCE_DIRECTORIES = [__dirname, path.join(PROJECT_DIRECTORY, 'publisher')];
+const SOURCE_DIRECTORIES = ['dev/sampleDistrict', 'publisher', 'src/search/services'].map(
+  (directory) => path.join(PROJECT_DIRECTORY, directory),
+);
 
 /** Hashes the generator, the publisher and today's date, to which the news items are relative. */
 function computeCacheKey() {
   const hash = createHash('sha256').update(new Date().toDateString());
-  for (const directory of SOURCE_DIRECTORIES.filter(fs.existsSync)) {
+  for (const directory of SOURCE_DIRECTORIES) {
     const fileNames = fs.readdirSync(directory, { recursive: true }).sort();
     for (const fileName of fileNames.filter((name) => /(?<!\.test)\.js$/.test(name))) {
       hash.update(fs.readFileSync(path.join(directory, fileName)));

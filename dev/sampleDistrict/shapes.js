@@ -89,3 +89,7 @@ export function createPolygonFeature(ring, properties) {
 export function createCollection(features) {
   return { type: 'FeatureCollection', features };
 }
+
+export function createPointFeature({ position, title }, properties) {
+  return createFeature('Point', position, { title, ...properties });
+}
