@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { validateName } from './validateName';
 
 export const MAX_NOTE_LENGTH = 2000;
@@ -28,9 +30,8 @@ export function validateNote(note) {
   return [...note.trim()].length > MAX_NOTE_LENGTH ? 'Use 2,000 characters or fewer.' : null;
 }
 
-/** Returns `text` normalised as a name, or throws when it is not a valid one. */
-export function parseName(text) {
-  const name = normalizeName(text);
-  if (validateName(name)) throw new RangeError(`Name "${name}" must have 1 to 60 characters.`);
-  return name;
-}
+/** Normalises a name and applies `validateName`, for storing it. */
+export const nameSchema = z
+  .string()
+  .overwrite(normalizeName)
+  .refine((name) => !validateName(name), 'name must have 1 to 60 characters');

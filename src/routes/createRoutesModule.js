@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { parseName, truncateText } from '../format/userText';
+import { nameSchema, truncateText } from '../format/userText';
 import { MAX_NAME_LENGTH } from '../format/validateName';
 import { simplifyLine } from '../geo/simplifyLine';
 import { createDrawing, hasUnsavedWork } from './services/createDrawing';
@@ -86,7 +86,11 @@ export async function createRoutesModule(app) {
     const lines = await loadLines(routeId);
     const line = simplifyLine(lines[lineIndex], MAX_VERTEX_COUNT);
     const shape = convertToShape({ lines: [line], closed });
-    drawing.resetDrawing({ shape, name: truncateText(`Copy of ${name}`, MAX_NAME_LENGTH), hasChanges: true });
+    drawing.resetDrawing({
+      shape,
+      name: truncateText(`Copy of ${name}`, MAX_NAME_LENGTH),
+      hasChanges: true,
+    });
   }
 
   function showRoute(routeId) {
@@ -112,7 +116,7 @@ export async function createRoutesModule(app) {
     editRoute,
     editRouteCopy,
     renameRoute: async (routeId, name) =>
-      updateRoute(routeId, { name: parseName(name), updatedAt: new Date().toISOString() }),
+      updateRoute(routeId, { name: nameSchema.parse(name), updatedAt: new Date().toISOString() }),
     setRouteVisible: (routeId, visible) => updateRoute(routeId, { visible }),
     start,
   };

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { normalizeNote, parseName } from '../format/userText';
+import { nameSchema, normalizeNote } from '../format/userText';
 import { roundPosition } from '../geo/positions';
 import {
   deleteWaypointRow,
@@ -12,13 +12,14 @@ import {
 const WAYPOINT_ZOOM = 14;
 
 function normalizeDetails({ name, icon, note }) {
-  return { name: parseName(name), icon, note: normalizeNote(note) };
+  return { name: nameSchema.parse(name), icon, note: normalizeNote(note) };
 }
 
 /** Waypoints, which users see as "Saved places". `store` holds `{ waypoints }`, newest first. */
 export async function createWaypointsModule({ userDatabase, services, map }) {
   const store = createStore(() => ({ waypoints: [] }));
-  const getWaypoint = (waypointId) => store.getState().waypoints.find(({ id }) => id === waypointId);
+  const getWaypoint = (waypointId) =>
+    store.getState().waypoints.find(({ id }) => id === waypointId);
 
   async function reloadWaypoints() {
     store.setState({ waypoints: await selectWaypoints(userDatabase) });

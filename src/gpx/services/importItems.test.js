@@ -72,18 +72,24 @@ describe('export and import', () => {
   });
 
   test('any route and waypoint import back to the same data', async () => {
-    const property = fc.asyncProperty(routeArbitrary, waypointArbitrary, async (route, waypoint) => {
-      const source = await createTestApp();
-      const routeId = await saveRoute(source, route);
-      await source.routes.setRouteVisible(routeId, route.visible);
-      await source.waypoints.addWaypoint(waypoint.coordinates, waypoint);
-      const target = await createTestApp();
+    const property = fc.asyncProperty(
+      routeArbitrary,
+      waypointArbitrary,
+      async (route, waypoint) => {
+        const source = await createTestApp();
+        const routeId = await saveRoute(source, route);
+        await source.routes.setRouteVisible(routeId, route.visible);
+        await source.waypoints.addWaypoint(waypoint.coordinates, waypoint);
+        const target = await createTestApp();
 
-      await importText(target, await exportAll(source));
+        await importText(target, await exportAll(source));
 
-      expect(listItems(target)).toEqual(listItems(source));
-      expect(await target.routes.loadLines(routeId)).toEqual(await source.routes.loadLines(routeId));
-    });
+        expect(listItems(target)).toEqual(listItems(source));
+        expect(await target.routes.loadLines(routeId)).toEqual(
+          await source.routes.loadLines(routeId),
+        );
+      },
+    );
 
     await fc.assert(property, { seed: 8, numRuns: 40 });
   });

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import {
-  MAX_NOTE_LENGTH,
-  normalizeName,
-  normalizeNote,
-  truncateText,
-} from '../../format/userText';
+import { MAX_NOTE_LENGTH, normalizeName, normalizeNote, truncateText } from '../../format/userText';
 import { MAX_NAME_LENGTH } from '../../format/validateName';
 import { roundPosition } from '../../geo/positions';
 import { isRing, MIN_VERTEX_COUNT } from '../../routes/services/routeGeometry';

@@ -45,13 +45,18 @@ export async function createDrawing(keyValueStorage) {
   function addVertex(position, index = getShape().vertices.length) {
     const { vertices } = getShape();
     if (vertices.length >= MAX_VERTEX_COUNT) return false;
-    applyEdit({ vertices: [...vertices.slice(0, index), roundPosition(position), ...vertices.slice(index)] });
+    applyEdit({
+      vertices: [...vertices.slice(0, index), roundPosition(position), ...vertices.slice(index)],
+    });
     return true;
   }
 
   function removeVertex(vertexIndex) {
     const vertices = getShape().vertices.filter((_, index) => index !== vertexIndex);
-    applyEdit({ vertices, closed: getShape().closed && vertices.length >= MIN_CLOSED_VERTEX_COUNT });
+    applyEdit({
+      vertices,
+      closed: getShape().closed && vertices.length >= MIN_CLOSED_VERTEX_COUNT,
+    });
   }
 
   function toggleClosed() {

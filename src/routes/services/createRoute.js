@@ -1,4 +1,4 @@
-import { parseName } from '../../format/userText';
+import { nameSchema } from '../../format/userText';
 import { createOutlinePath } from './createOutlinePath';
 import { measureGeometry, MIN_VERTEX_COUNT } from './routeGeometry';
 
@@ -10,7 +10,7 @@ export function createRoute({ id, name, lines, closed, visible, createdAt, updat
   const measurements = measureGeometry({ lines, closed });
   return {
     id,
-    name: parseName(name),
+    name: nameSchema.parse(name),
     lines,
     closed,
     visible,
