@@ -11,7 +11,9 @@ const COMPASS_POINTS = [
 
 /** Formats `value` with thousands separators: "1,340". */
 export function formatNumber(value, decimalCount = 0) {
-  const [integerPart, fractionPart] = value.toFixed(decimalCount).split('.');
+  // Rounding first turns a small negative value into "0" instead of "-0".
+  const roundedValue = Number(value.toFixed(decimalCount));
+  const [integerPart, fractionPart] = roundedValue.toFixed(decimalCount).split('.');
   const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
   return fractionPart ? `${groupedPart}.${fractionPart}` : groupedPart;
 }
