@@ -47,12 +47,21 @@ export const DARK_COLORS = {
 export const MAP_COLORS = {
   accent: '#1A6FE0',
   danger: '#D92D20',
+  inactive: '#6B7280',
   ink: '#14161B',
   halo: '#FFFFFF',
   plate: 'rgba(255, 255, 255, 0.82)',
   sea: '#C5E3F2',
   land: '#F3F1EA',
   coast: '#9DB8C6',
+};
+
+/** Solid fills behind a white icon, by tone. They are the same in both themes. */
+export const STATUS_COLORS = {
+  success: '#12995A',
+  warning: '#C77700',
+  danger: '#D92D20',
+  neutral: '#6B7280',
 };
 
 export const FONTS = {

@@ -4,7 +4,7 @@ import { getAccessType } from '../accessTypes';
 
 const SEARCH_RADIUS_TEXT = formatDistance(SEARCH_RADIUS_M);
 
-function formatOffset({ boundaryDistanceM, boundaryBearingDeg }) {
+function formatEdgeOffset({ boundaryDistanceM, boundaryBearingDeg }) {
   return `${formatDistance(boundaryDistanceM)} ${formatDirection(boundaryBearingDeg)}`;
 }
 
@@ -29,8 +29,8 @@ function describeNearBoundary(accessStatus) {
   const conditionsText = hasConditions ? ' · Conditions apply' : '';
   const accessText =
     accessStatus.accessTypes.length > 0
-      ? `${label} is mapped here, with its edge ${formatOffset(accessStatus)}`
-      : `${label} is mapped ${formatOffset(accessStatus)}`;
+      ? `${label} is mapped here, with its edge ${formatEdgeOffset(accessStatus)}`
+      : `${label} is mapped ${formatEdgeOffset(accessStatus)}`;
   return {
     tone: 'warning',
     icon: 'help',
@@ -48,7 +48,7 @@ function describeOutside(accessStatus) {
     icon: 'close',
     title: 'No mapped public access here',
     detail: nearestType
-      ? `Nearest is ${nearestType.phrase}, ${formatOffset(accessStatus)}`
+      ? `Nearest is ${nearestType.phrase}, ${formatEdgeOffset(accessStatus)}`
       : `None within ${SEARCH_RADIUS_TEXT}`,
     label: 'No mapped public access',
     help: { articleId: 'private-and-maori-land', label: 'Asking for permission' },

@@ -1,3 +1,30 @@
+import { useStore } from 'zustand';
+
+import AccessSummary from '../../access/components/AccessSummary';
+import { useApp } from '../../app/useApp';
+import { formatOffset } from '../../format/formatOffset';
+import CoordinateList from '../../location/components/CoordinateList';
+import PositionButtons from '../../location/components/PositionButtons';
+import { useCurrentCoordinates } from '../../location/hooks/useCurrentCoordinates';
+import Sheet from '../../map/components/Sheet';
+import Button from '../../ui/Button';
+import SavePlaceButton from '../../waypoints/components/SavePlaceButton';
+
 export default function PinSheet() {
-  return null;
+  const { store, removePin } = useApp().pin;
+  const { coordinates, title } = useStore(store, (state) => state.pin);
+  const currentCoordinates = useCurrentCoordinates();
+  return (
+    <Sheet
+      title={title ?? 'Dropped pin'}
+      subtitle={currentCoordinates && `${formatOffset(currentCoordinates, coordinates)} of you`}
+    >
+      <AccessSummary coordinates={coordinates} />
+      <CoordinateList coordinates={coordinates} />
+      <PositionButtons coordinates={coordinates} title={title}>
+        <SavePlaceButton coordinates={coordinates} defaultName={title ?? ''} />
+        <Button variant="danger" icon="trash-outline" label="Remove pin" onPress={removePin} />
+      </PositionButtons>
+    </Sheet>
+  );
 }
