@@ -2,6 +2,8 @@ import { fetchResource } from '../network/fetchResource';
 import { InvalidFileError } from './InvalidFileError';
 
 const DEFAULT_MAX_BYTE_COUNT = 5e6;
+// The app keeps its own copies; the phone's HTTP cache could only supply an outdated one.
+const REQUEST_HEADERS = { 'Cache-Control': 'no-cache' };
 
 /** Resolves `url` against the store root. A URL that leaves the store is never requested. */
 function resolveUrl(fileStoreUrl, url) {
@@ -18,7 +20,11 @@ export function createFileStoreClient({ fetch, config }) {
   /** Fetches and parses one file. Throws a `RequestError` or an `InvalidFileError`. */
   async function fetchJson(url, { maxByteCount = DEFAULT_MAX_BYTE_COUNT, signal } = {}) {
     const absoluteUrl = resolveUrl(config.fileStoreUrl, url);
-    const { bytes } = await fetchResource(fetch, absoluteUrl, { maxByteCount, signal });
+    const { bytes } = await fetchResource(fetch, absoluteUrl, {
+      headers: REQUEST_HEADERS,
+      maxByteCount,
+      signal,
+    });
     try {
       return JSON.parse(new TextDecoder().decode(bytes));
     } catch (error) {

@@ -1,3 +1,4 @@
+import { containsBbox } from '../../geo/bbox';
 import { isLayerListed } from './layerVersions';
 import { listMissingFiles, listUncoveredBboxes, selectViewFiles } from './selectLayerFiles';
 
@@ -8,7 +9,7 @@ function getAbsentLayerStatus(contents, layerId, isSynchronizing) {
 
 /**
  * Says how completely `view` shows a layer: `complete`, `generalised` (by design, at this zoom),
- * `notCovered` (partly or wholly outside the publisher's coverage), `loading`, `partlyStored`
+ * `notCovered` or `partlyCovered` (outside the publisher's coverage), `loading`, `partlyStored`
  * (gaps, or a coarser level than the zoom calls for), `notStored` or `notListed`.
  */
 export function getViewStatus(contents, layerId, view, { isSynchronizing, canRequest }) {
@@ -18,7 +19,8 @@ export function getViewStatus(contents, layerId, view, { isSynchronizing, canReq
     const missingFiles = listMissingFiles(contents, layerId, view.bbox, view.zoom);
     return missingFiles.some(canRequest) ? 'loading' : 'partlyStored';
   }
+  const uncoveredBboxes = listUncoveredBboxes(selection.layerVersion, view.bbox);
+  if (uncoveredBboxes.some((bbox) => containsBbox(bbox, view.bbox))) return 'notCovered';
   if (selection.levelIndex > 0) return 'generalised';
-  const isCovered = listUncoveredBboxes(selection.layerVersion, view.bbox).length === 0;
-  return isCovered ? 'complete' : 'notCovered';
+  return uncoveredBboxes.length > 0 ? 'partlyCovered' : 'complete';
 }

@@ -63,6 +63,8 @@ const manifestSchema = z.object({
       version: versionSchema,
       url: textSchema,
       byteCount: ignoreInvalid(byteCountSchema),
+      attribution: ignoreInvalid(textSchema),
+      licence: ignoreInvalid(textSchema),
     }),
   ),
 });

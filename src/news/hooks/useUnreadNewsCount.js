@@ -1,3 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useApp } from '../../app/useApp';
+
 export function useUnreadNewsCount() {
-  return 0;
+  return useStore(useApp().news.store, ({ items }) => items.filter((item) => !item.read).length);
 }

@@ -1,0 +1,44 @@
+const warn = (icon, message, action) => ({ tone: 'warning', icon, message, action });
+
+// Keyed by view status. Untinted land reads as closed, so every incomplete state has a notice.
+const ACCESS_NOTICES = {
+  loading: { isBusy: true, message: 'Loading access land…' },
+  notStored: warn('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
+  partlyStored: warn('alert-circle-outline', 'Access land here isn’t fully downloaded', 'retry'),
+  notListed: warn('alert-circle-outline', 'Access land isn’t available just now'),
+  notCovered: warn('help-circle-outline', 'No access data for this area'),
+  partlyCovered: warn('help-circle-outline', 'No access data for part of this area'),
+  generalised: { icon: 'search-outline', message: 'Simplified. Zoom in for all access land.' },
+};
+
+const SECONDARY_LAYER_NOUNS = {
+  tracks: 'Tracks',
+  huntFish: 'Hunting and fishing areas',
+  huts: 'Huts',
+  riverCoast: 'River and coast points',
+  recSpots: 'Recreation spots',
+};
+
+function chooseAccessNotice(status, { enabled, accessOpacity, hiddenAccessTypes }) {
+  if (!enabled.publicAccess) return warn('eye-off-outline', 'Access land is off', 'show');
+  const notice = ACCESS_NOTICES[status];
+  if (notice?.tone === 'warning') return notice;
+  if (accessOpacity === 0) return warn('eye-off-outline', 'Access land isn’t shaded', 'show');
+  if (hiddenAccessTypes.length > 0) return warn('funnel-outline', 'Some access is hidden', 'show');
+  return notice;
+}
+
+/**
+ * Returns the one most important reason why the map shows less than there is, or `null`.
+ * Its `action` is `show` (undo the user's filters), `retry` (fetch again) or absent.
+ */
+export function chooseDataNotice(statusByLayerId, preferences) {
+  const accessNotice = chooseAccessNotice(statusByLayerId.publicAccess, preferences);
+  if (accessNotice) return accessNotice;
+  const layerId = Object.keys(SECONDARY_LAYER_NOUNS).find(
+    (id) => preferences.enabled[id] && ['partlyStored', 'notStored'].includes(statusByLayerId[id]),
+  );
+  if (!layerId) return null;
+  const message = `${SECONDARY_LAYER_NOUNS[layerId]} here aren’t fully downloaded`;
+  return { icon: 'information-circle-outline', message, action: 'retry' };
+}
