@@ -1,1 +1,5 @@
-export const PHOTO_SCREENS = {};
+import PhotoViewerScreen from './screens/PhotoViewerScreen';
+
+export const PHOTO_SCREENS = {
+  PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' } },
+};

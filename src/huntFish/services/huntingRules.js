@@ -1,6 +1,13 @@
 import { HATCH_STYLES } from '../../markers/markerStyles';
 
-export const NOT_PERMISSION_TEXT = 'Public access is not permission to hunt or fish.';
+const NOT_PERMISSION_TEXT = 'Public access is not permission to hunt or fish.';
+
+export const POINT_NOTICE = {
+  tone: 'warning',
+  icon: 'document-text-outline',
+  title: 'Check permits and licences.',
+  message: NOT_PERMISSION_TEXT,
+};
 
 /** DOC's statuses, from the most restrictive to the least. */
 export const HUNTING_STATUSES = {
@@ -30,6 +37,8 @@ export const HUNTING_STATUSES = {
   },
 };
 
+export const HUNTING_STATUS_IDS = Object.keys(HUNTING_STATUSES);
+
 export const BLOCK_TYPES = {
   ordinary: { label: 'Ordinary block' },
   roar: {
@@ -48,7 +57,7 @@ export const BLOCK_TYPES = {
 
 /** Returns the status id of an area. A missing or unknown status never reads as permitted. */
 export function getHuntingStatusId({ huntingStatus }) {
-  return huntingStatus in HUNTING_STATUSES ? huntingStatus : 'restricted';
+  return HUNTING_STATUS_IDS.includes(huntingStatus) ? huntingStatus : 'restricted';
 }
 
 export function getHuntingStatus(properties) {
@@ -69,18 +78,17 @@ export function listAreaNotices(properties) {
       tone: status.tone,
       icon: status.tone === 'danger' ? 'ban-outline' : 'document-text-outline',
       title: `${status.label}.`,
-      text: status.noticeText,
+      message: status.noticeText,
     },
     hasBlockWarning && {
       tone: 'warning',
       icon: 'calendar-outline',
       title: `${blockType.label}.`,
-      text: blockType.warning,
+      message: blockType.warning,
     },
     {
-      tone: 'info',
-      icon: 'information-circle-outline',
-      text: 'Closures and pesticide operations are not shown. Check with DOC before you go.',
+      tone: 'neutral',
+      message: 'Closures and pesticide operations are not shown. Check with DOC before you go.',
     },
   ].filter(Boolean);
 }
