@@ -68,11 +68,16 @@ export function isHuntingArea(layerId, { category }) {
   return layerId === 'huntFish' && category === 'huntingArea';
 }
 
+/** Returns the area's block type when it calls for a warning. A prohibition overrides it. */
+export function getSpecialBlockType(properties) {
+  const blockType = BLOCK_TYPES[properties.blockType];
+  return blockType?.warning && properties.huntingStatus !== 'prohibited' ? blockType : null;
+}
+
 /** Returns the notices of a hunting area's pop-up, the most important first. */
 export function listAreaNotices(properties) {
   const status = getHuntingStatus(properties);
-  const blockType = BLOCK_TYPES[properties.blockType];
-  const hasBlockWarning = blockType?.warning && status !== HUNTING_STATUSES.prohibited;
+  const blockType = getSpecialBlockType(properties);
   return [
     {
       tone: status.tone,
@@ -80,7 +85,7 @@ export function listAreaNotices(properties) {
       title: `${status.label}.`,
       message: status.noticeText,
     },
-    hasBlockWarning && {
+    blockType && {
       tone: 'warning',
       icon: 'calendar-outline',
       title: `${blockType.label}.`,

@@ -1,0 +1,53 @@
+import { classifyPolygons, getSearchBbox } from '../../geo/classifyPolygons';
+import { getHuntingStatusId, HUNTING_STATUS_IDS, isHuntingArea } from './huntingRules';
+
+export const UNKNOWN_HUNTING_AREA = { status: 'unknown', area: null };
+
+function groupPartsById(features) {
+  const partsById = new Map();
+  for (const feature of features) {
+    partsById.set(feature.id, [...(partsById.get(feature.id) ?? []), feature]);
+  }
+  return [...partsById.values()];
+}
+
+/** Orders matches by the most restrictive area, then by the certainty of being inside. */
+function compareMatches(first, second) {
+  const getRank = ({ area }) => HUNTING_STATUS_IDS.indexOf(getHuntingStatusId(area.properties));
+  return (
+    getRank(first) - getRank(second) ||
+    Number(second.containsPosition) - Number(first.containsPosition) ||
+    Number(second.status === 'inside') - Number(first.status === 'inside')
+  );
+}
+
+/**
+ * Returns `{ status, area }` for a position: inside, nearBoundary, outside or unknown.
+ * Areas are classified one by one, not as a union, because neighbouring blocks have different rules.
+ */
+export function classifyHuntingArea({ coordinates, accuracyM, features, isComplete }) {
+  const areas = features.filter((feature) => isHuntingArea('huntFish', feature.properties));
+  const [match] = groupPartsById(areas)
+    .map((parts) => {
+      const result = classifyPolygons({ coordinates, accuracyM, features: parts });
+      const containsPosition = result.containingFeatures.length > 0;
+      return { status: result.status, containsPosition, area: parts[0] };
+    })
+    .filter(({ status }) => status !== 'outside')
+    .sort(compareMatches);
+
+  // Missing data could hold a more restrictive area, so only a prohibition stands without it.
+  const isProhibited = match?.area.properties.huntingStatus === 'prohibited';
+  if (!isComplete && !isProhibited) return UNKNOWN_HUNTING_AREA;
+  return match ? { status: match.status, area: match.area } : { status: 'outside', area: null };
+}
+
+/** Classifies a position against the stored hunting areas, whatever the layer's filter. */
+export async function findHuntingArea(layers, coordinates, accuracyM = 0) {
+  const { features, isComplete } = await layers.queryDetail(
+    'huntFish',
+    getSearchBbox(coordinates),
+    { geometryType: 'polygon' },
+  );
+  return classifyHuntingArea({ coordinates, accuracyM, features, isComplete });
+}

@@ -1,0 +1,86 @@
+/** @jest-environment node */
+import { padBbox } from '../../geo/bbox';
+import { classifyHuntingArea } from './classifyHuntingArea';
+import { hasPermitHours } from './describeHuntingArea';
+
+const CENTER = [176, -40];
+const METRES_PER_LONGITUDE_DEG = 85400;
+
+const moveEast = (distanceM) => [CENTER[0] + distanceM / METRES_PER_LONGITUDE_DEG, CENTER[1]];
+
+/** Returns a square area with sides of 2 km. */
+function createArea(id, huntingStatus, center = CENTER) {
+  const [west, south, east, north] = padBbox([...center, ...center], 1000);
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  const properties = { category: 'huntingArea', huntingStatus };
+  return { id, properties, geometry: { type: 'Polygon', coordinates: [ring] } };
+}
+
+const OPEN_AREA = createArea('open', 'permitted');
+const CLOSED_AREA = createArea('closed', 'prohibited');
+
+const classifyAt = (coordinates, features, options) =>
+  classifyHuntingArea({ coordinates, features, isComplete: true, ...options });
+
+describe('classifyHuntingArea', () => {
+  test.each([
+    [0, 'inside'],
+    [980, 'nearBoundary'],
+    [1020, 'nearBoundary'],
+    [1200, 'outside'],
+  ])('classifies a position %i m from the centre as %s', (distanceM, expectedStatus) => {
+    expect(classifyAt(moveEast(distanceM), [OPEN_AREA]).status).toBe(expectedStatus);
+  });
+
+  test('widens the uncertain edge by the GPS accuracy', () => {
+    expect(classifyAt(moveEast(900), [OPEN_AREA], { accuracyM: 80 }).status).toBe('nearBoundary');
+  });
+
+  test('treats the line between two adjoining blocks as an edge', () => {
+    const neighbour = createArea('neighbour', 'permitted', moveEast(2000));
+
+    expect(classifyAt(moveEast(980), [neighbour, OPEN_AREA])).toEqual({
+      status: 'nearBoundary',
+      area: OPEN_AREA,
+    });
+  });
+
+  test('names the prohibited area where two overlap', () => {
+    expect(classifyAt(CENTER, [OPEN_AREA, CLOSED_AREA]).area).toBe(CLOSED_AREA);
+  });
+
+  test('warns of a nearby prohibited area from inside a permitted one', () => {
+    const nearbyArea = createArea('closed', 'prohibited', moveEast(1020));
+
+    expect(classifyAt(CENTER, [OPEN_AREA, nearbyArea])).toEqual({
+      status: 'nearBoundary',
+      area: nearbyArea,
+    });
+  });
+
+  test('is unknown in a permitted area when data is missing', () => {
+    expect(classifyAt(CENTER, [OPEN_AREA], { isComplete: false }).status).toBe('unknown');
+  });
+
+  test('reports a prohibited area even when data is missing', () => {
+    expect(classifyAt(CENTER, [CLOSED_AREA], { isComplete: false }).area).toBe(CLOSED_AREA);
+  });
+});
+
+describe('hasPermitHours', () => {
+  test.each([
+    ['inside', 'permitted', true],
+    ['nearBoundary', 'permitted', false],
+    ['inside', 'restricted', false],
+    ['inside', 'prohibited', false],
+    ['inside', undefined, false],
+  ])('for status %s in a %s area is %s', (status, huntingStatus, expected) => {
+    expect(hasPermitHours({ status, area: createArea('area', huntingStatus) })).toBe(expected);
+  });
+});

@@ -1,0 +1,12 @@
+import { getHuntingStatus, getHuntingStatusId, getSpecialBlockType } from './huntingRules';
+
+/** Returns whether the standard permit's hours apply to a result of `classifyHuntingArea`. */
+export function hasPermitHours({ status, area }) {
+  return status === 'inside' && getHuntingStatusId(area.properties) === 'permitted';
+}
+
+/** Returns `{ name, rule }` of an area: "Lower Young", "Permit needed · Roar block". */
+export function describeHuntingArea({ properties }) {
+  const labels = [getHuntingStatus(properties).label, getSpecialBlockType(properties)?.label];
+  return { name: properties.title || 'Unnamed area', rule: labels.filter(Boolean).join(' · ') };
+}
