@@ -1,3 +1,11 @@
+import HuntFishPointLayers from './HuntFishPointLayers';
+import HuntingAreaLayers from './HuntingAreaLayers';
+
 export default function HuntFishLayers() {
-  return null;
+  return (
+    <>
+      <HuntingAreaLayers />
+      <HuntFishPointLayers />
+    </>
+  );
 }

@@ -1,3 +1,4 @@
+import { isAccuracySufficient } from '../../access/services/readAccessStatus';
 import { classifyPolygons, getSearchBbox } from '../../geo/classifyPolygons';
 import { getHuntingStatusId, HUNTING_STATUS_IDS, isHuntingArea } from './huntingRules';
 
@@ -44,10 +45,11 @@ export function classifyHuntingArea({ coordinates, accuracyM, features, isComple
 
 /** Classifies a position against the stored hunting areas, whatever the layer's filter. */
 export async function findHuntingArea(layers, coordinates, accuracyM = 0) {
-  const { features, isComplete } = await layers.queryDetail(
-    'huntFish',
-    getSearchBbox(coordinates),
-    { geometryType: 'polygon' },
-  );
+  if (!isAccuracySufficient(accuracyM)) return UNKNOWN_HUNTING_AREA;
+  const bbox = getSearchBbox(coordinates);
+  const { features, isComplete } = await layers.queryDetail('huntFish', bbox, {
+    geometryType: 'polygon',
+  });
+  if (!isComplete) layers.requestDetail('huntFish', bbox);
   return classifyHuntingArea({ coordinates, accuracyM, features, isComplete });
 }

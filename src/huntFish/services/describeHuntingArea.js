@@ -10,3 +10,11 @@ export function describeHuntingArea({ properties }) {
   const labels = [getHuntingStatus(properties).label, getSpecialBlockType(properties)?.label];
   return { name: properties.title || 'Unnamed area', rule: labels.filter(Boolean).join(' · ') };
 }
+
+/** Returns the value of a point's "Hunting area" row for a result of `classifyHuntingArea`. */
+export function formatHuntingAreaRow({ status, area }) {
+  if (status === 'unknown') return 'No hunting area data on this phone';
+  if (status === 'outside') return 'None mapped here';
+  const { name, rule } = describeHuntingArea(area);
+  return `${status === 'inside' ? name : `Near the edge of ${name}`}\n${rule}`;
+}

@@ -60,6 +60,14 @@ export function getHuntingStatusId({ huntingStatus }) {
   return HUNTING_STATUS_IDS.includes(huntingStatus) ? huntingStatus : 'restricted';
 }
 
+/** The map expression that is equivalent to `getHuntingStatusId`. */
+export const HUNTING_STATUS_EXPRESSION = [
+  'match',
+  ['to-string', ['get', 'huntingStatus']],
+  ...HUNTING_STATUS_IDS.flatMap((statusId) => [statusId, statusId]),
+  getHuntingStatusId({}),
+];
+
 export function getHuntingStatus(properties) {
   return HUNTING_STATUSES[getHuntingStatusId(properties)];
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import BasemapNotice from '../../basemaps/components/BasemapNotice';
+import HuntFishFilterNotice from '../../huntFish/components/HuntFishFilterNotice';
 import LayerDataNotice from '../../layers/components/LayerDataNotice';
 import OfflineBanner from './OfflineBanner';
 
@@ -10,6 +11,7 @@ export default function MapNotices({ style }) {
       <OfflineBanner />
       <LayerDataNotice />
       <BasemapNotice />
+      <HuntFishFilterNotice />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-/** A lower rank wins: points over lines, and lines over areas. */
-export const PRESS_RANK = { point: 0, line: 1, area: 2 };
+/** A lower rank wins: clusters over points, points over lines, and lines over areas. */
+export const PRESS_RANK = { cluster: 0, point: 1, line: 2, area: 3 };
 
 const PRESS_RADIUS = 12;
 

@@ -1,10 +1,6 @@
+import { isWebUrl } from '../../fileStore/isWebUrl';
 import { capitalize } from '../../format/capitalize';
-import {
-  formatArea,
-  formatCount,
-  formatDistance,
-  formatNumber,
-} from '../../format/formatQuantity';
+import { formatArea, formatCount, formatDistance, formatNumber } from '../../format/formatQuantity';
 import {
   BLOCK_TYPES,
   isHuntingArea,
@@ -15,16 +11,14 @@ import { getMarkerId } from '../../markers/getMarkerId';
 import { MARKER_STYLES } from '../../markers/markerStyles';
 import { getTrackNetworkLabel } from '../../recreation/services/trackStyles';
 import { identifyFeature } from './identifyFeature';
+import { listHelpLinks } from './listHelpLinks';
 
-const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#]\S*$/i;
 const QUANTITY_FORMATTERS = { areaM2: formatArea, lengthM: formatDistance };
 const ACTIVITY_TAGS = { hunting: ['Hunting'], fishing: ['Fishing'], both: ['Fishing', 'Hunting'] };
 
 // The fields that a layer shows as tags under the title, and therefore not as rows.
 const TAG_FIELDS = { huts: ['grade', 'bunks', 'sites'], tracks: ['grade', 'lengthM'] };
 const COUNT_NOUNS = { bunks: 'bunk', sites: 'site' };
-
-export const isWebUrl = (url) => typeof url === 'string' && WEB_URL_PATTERN.test(url);
 
 function formatList(items) {
   const texts = items.map((item) => formatValue(null, item)).filter(Boolean);
@@ -91,5 +85,7 @@ export function describeFeature(layer, properties) {
     rows: listRows(layer, properties),
     photos: listPhotos(properties),
     webUrl: isWebUrl(properties.webUrl) ? properties.webUrl : null,
+    helpLinks: listHelpLinks(layer.id, properties),
+    sourceLine: [`Source: ${layer.sourceBody}`, layer.regionOnly].filter(Boolean).join(' · '),
   };
 }

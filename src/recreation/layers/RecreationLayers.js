@@ -1,3 +1,13 @@
+import PointLayers from './PointLayers';
+import TrackLayers from './TrackLayers';
+
 export default function RecreationLayers() {
-  return null;
+  return (
+    <>
+      <TrackLayers />
+      <PointLayers layerId="recSpots" />
+      <PointLayers layerId="riverCoast" />
+      <PointLayers layerId="huts" />
+    </>
+  );
 }

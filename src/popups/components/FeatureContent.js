@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import AccessDetails from '../../access/components/AccessDetails';
+import HuntFishRows from '../../huntFish/components/HuntFishRows';
+import PhotoStrip from '../../photos/components/PhotoStrip';
+import FieldRow from '../../ui/FieldRow';
+import HelpLink from '../../ui/HelpLink';
+import Notice from '../../ui/Notice';
+import Text from '../../ui/Text';
+import FeatureActions from './FeatureActions';
+import FeatureDescription from './FeatureDescription';
+import FeatureTags from './FeatureTags';
+import TrackProfile from './TrackProfile';
+
+/** The body of a pop-up. `details` is the result of `describeFeature` for `feature`. */
+export default function FeatureContent({ layer, feature, details, coordinates }) {
+  const geometryType = feature.geometry.type;
+  const fieldRows = details.rows.map((row, index) => <FieldRow key={index} {...row} />);
+  return (
+    <>
+      <FeatureTags
+        tags={details.tags}
+        pointCoordinates={geometryType.endsWith('Point') ? coordinates : null}
+      />
+      {details.isClosed && (
+        <Notice
+          tone="danger"
+          icon="remove-circle-outline"
+          title="Closed."
+          message="It was listed as closed when this data was published. Check before you go."
+        />
+      )}
+      <PhotoStrip title={details.title} photos={details.photos} />
+      <FeatureDescription text={details.description} />
+      {details.notices.map((notice) => (
+        <Notice key={notice.message} {...notice} />
+      ))}
+      {feature.isGeneralised && geometryType.endsWith('Polygon') && (
+        <Notice title="Simplified outline." message="Zoom in to see the mapped boundary." />
+      )}
+      {layer.id === 'publicAccess' && <AccessDetails feature={feature} />}
+      {geometryType.endsWith('LineString') && <TrackProfile layer={layer} feature={feature} />}
+      <View>
+        {layer.id === 'huntFish' ? (
+          <HuntFishRows feature={feature} coordinates={coordinates}>
+            {fieldRows}
+          </HuntFishRows>
+        ) : (
+          fieldRows
+        )}
+      </View>
+      <FeatureActions title={details.title} webUrl={details.webUrl} coordinates={coordinates} />
+      <View>
+        {details.helpLinks.map((link) => (
+          <HelpLink key={link.articleId} {...link} />
+        ))}
+        <Text variant="secondary">{details.sourceLine}</Text>
+      </View>
+    </>
+  );
+}
