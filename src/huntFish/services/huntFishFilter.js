@@ -38,7 +38,8 @@ export function createAreaFilter({ activity, species }) {
 
 /** Summarises an active filter: "Hunting · Red deer, pig". */
 export function describeFilter({ activity, species }) {
-  return [activity === 'all' ? '' : activity, species.join(', ')]
+  const speciesText = species.length > 2 ? `${species.length} species` : species.join(', ');
+  return [activity === 'all' ? '' : activity, speciesText]
     .filter(Boolean)
     .map(capitalize)
     .join(' · ');
