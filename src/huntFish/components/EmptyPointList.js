@@ -34,7 +34,11 @@ export default function EmptyPointList({ status, hasPointsElsewhere, onShowNeare
   }
   if (hasPointsElsewhere) {
     return (
-      <EmptyState icon="map-outline" title="No access points in view" message="Move the map or zoom out.">
+      <EmptyState
+        icon="map-outline"
+        title="No access points in view"
+        message="Move the map or zoom out."
+      >
         <Button variant="secondary" label="Show the nearest" onPress={onShowNearest} />
       </EmptyState>
     );

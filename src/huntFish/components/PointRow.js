@@ -15,7 +15,7 @@ export default function PointRow({ point, origin, onPress }) {
   const { properties, geometry } = point;
   const { title, kind } = identifyFeature('huntFish', properties);
   const summary = [kind, capitalize(properties.species?.join(', ') ?? '')].filter(Boolean);
-  const offsetText = formatOffset(origin.coordinates, geometry.coordinates, origin.name);
+  const offsetText = `${formatOffset(origin.coordinates, geometry.coordinates)} of ${origin.name}`;
   return (
     <Touchable
       label={[title, ...summary, offsetText].join(', ')}

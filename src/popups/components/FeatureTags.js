@@ -17,7 +17,7 @@ export default function FeatureTags({ tags, pointCoordinates }) {
       ))}
       {hasOffset && (
         <Text isTabular variant="secondary">
-          {formatOffset(userCoordinates, pointCoordinates, 'you')}
+          {`${formatOffset(userCoordinates, pointCoordinates)} of you`}
         </Text>
       )}
     </View>

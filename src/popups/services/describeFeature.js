@@ -1,6 +1,6 @@
 import { isWebUrl } from '../../fileStore/isWebUrl';
 import { capitalize } from '../../format/capitalize';
-import { formatArea, formatCount, formatDistance, formatNumber } from '../../format/formatQuantity';
+import { formatArea, formatCount, formatDistance } from '../../format/formatQuantity';
 import {
   BLOCK_TYPES,
   isHuntingArea,
@@ -20,6 +20,12 @@ const ACTIVITY_TAGS = { hunting: ['Hunting'], fishing: ['Fishing'], both: ['Fish
 const TAG_FIELDS = { huts: ['grade', 'bunks', 'sites'], tracks: ['grade', 'lengthM'] };
 const COUNT_NOUNS = { bunks: 'bunk', sites: 'site' };
 
+function formatQuantity(field, value) {
+  if (QUANTITY_FORMATTERS[field]) return QUANTITY_FORMATTERS[field](value);
+  if (COUNT_NOUNS[field]) return value > 0 ? formatCount(value, COUNT_NOUNS[field]) : '';
+  return String(value);
+}
+
 function formatList(items) {
   const texts = items.map((item) => formatValue(null, item)).filter(Boolean);
   // Items that are phrases with commas of their own are legible only one to a line.
@@ -32,10 +38,7 @@ function formatValue(field, value) {
   if (Array.isArray(value)) return formatList(value);
   if (typeof value === 'string') return value.trim();
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value !== 'number') return '';
-  if (QUANTITY_FORMATTERS[field]) return QUANTITY_FORMATTERS[field](value);
-  if (COUNT_NOUNS[field]) return value > 0 ? formatCount(value, COUNT_NOUNS[field]) : '';
-  return Number.isInteger(value) && value > 9999 ? formatNumber(value) : String(value);
+  return typeof value === 'number' ? formatQuantity(field, value) : '';
 }
 
 function listKindTags(layerId, properties) {

@@ -55,4 +55,4 @@ export default function LayerOptions({ layerId }) {
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: 12 } });
+const styles = StyleSheet.create({ options: { gap: 12, paddingBottom: 12 } });

@@ -23,6 +23,11 @@ export default function ShowRegionButton() {
   if (status === 'loading') return null;
   if (!bbox) return <Text variant="secondary">No region’s data is on this phone yet.</Text>;
   return (
-    <Button variant="secondary" icon="scan-outline" label="Go to that region" onPress={showRegion} />
+    <Button
+      variant="secondary"
+      icon="scan-outline"
+      label="Go to that region"
+      onPress={showRegion}
+    />
   );
 }
