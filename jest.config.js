@@ -59,7 +59,10 @@ module.exports = {
       setupFiles: ['<rootDir>/dev/testing/setUpNativeMocks.js'],
       testMatch: ['<rootDir>/src/**/*.test.js'],
       testPathIgnorePatterns: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
-      transform: { '\\.(pbf|md)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.(pbf|md)$': 'jest-expo/src/preset/assetFileTransformer.js',
+      },
     },
   ],
 };
