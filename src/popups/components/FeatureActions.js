@@ -1,22 +1,13 @@
-import { useApp } from '../../app/useApp';
 import { useIsOnline } from '../../network/useIsOnline';
+import { useOpenWebPage } from '../../network/useOpenWebPage';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
 import Text from '../../ui/Text';
 import SavePlaceButton from '../../waypoints/components/SavePlaceButton';
 
 export default function FeatureActions({ title, webUrl, coordinates }) {
-  const { services, toast } = useApp();
   const isOnline = useIsOnline();
-
-  async function openWebsite() {
-    try {
-      await services.device.openWebPage(webUrl);
-    } catch {
-      toast.show('The website couldn’t be opened');
-    }
-  }
-
+  const openWebPage = useOpenWebPage();
   return (
     <>
       <ButtonRow>
@@ -25,7 +16,7 @@ export default function FeatureActions({ title, webUrl, coordinates }) {
             label="Website"
             icon="open-outline"
             isDisabled={!isOnline}
-            onPress={openWebsite}
+            onPress={() => openWebPage(webUrl)}
           />
         )}
         <SavePlaceButton coordinates={coordinates} defaultName={title} />

@@ -12,10 +12,28 @@ import FeatureDescription from './FeatureDescription';
 import FeatureTags from './FeatureTags';
 import TrackProfile from './TrackProfile';
 
+function FeatureFields({ layerId, feature, rows, coordinates }) {
+  const fieldRows = rows.map((row, index) => <FieldRow key={index} {...row} />);
+  if (layerId === 'huntFish') {
+    return (
+      <View>
+        <HuntFishRows feature={feature} coordinates={coordinates}>
+          {fieldRows}
+        </HuntFishRows>
+      </View>
+    );
+  }
+  const fields = rows.length > 0 && <View>{fieldRows}</View>;
+  return layerId === 'publicAccess' ? (
+    <AccessDetails feature={feature}>{fields}</AccessDetails>
+  ) : (
+    fields
+  );
+}
+
 /** The body of a pop-up. `details` is the result of `describeFeature` for `feature`. */
 export default function FeatureContent({ layer, feature, details, coordinates }) {
   const geometryType = feature.geometry.type;
-  const fieldRows = details.rows.map((row, index) => <FieldRow key={index} {...row} />);
   return (
     <>
       <FeatureTags
@@ -38,17 +56,13 @@ export default function FeatureContent({ layer, feature, details, coordinates })
       {feature.isGeneralised && geometryType.endsWith('Polygon') && (
         <Notice title="Simplified outline." message="Zoom in to see the mapped boundary." />
       )}
-      {layer.id === 'publicAccess' && <AccessDetails feature={feature} />}
       {geometryType.endsWith('LineString') && <TrackProfile layer={layer} feature={feature} />}
-      <View>
-        {layer.id === 'huntFish' ? (
-          <HuntFishRows feature={feature} coordinates={coordinates}>
-            {fieldRows}
-          </HuntFishRows>
-        ) : (
-          fieldRows
-        )}
-      </View>
+      <FeatureFields
+        layerId={layer.id}
+        feature={feature}
+        rows={details.rows}
+        coordinates={coordinates}
+      />
       <FeatureActions title={details.title} webUrl={details.webUrl} coordinates={coordinates} />
       <View>
         {details.helpLinks.map((link) => (

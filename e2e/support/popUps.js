@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+
+/** Taps a landmark at `zoom`, picks it from the chooser if one opens, and waits for its pop-up. */
+export async function openPopUp(page, phone, { coordinates, title }, zoom = 13.5) {
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  if (await closeButton.isVisible()) await closeButton.click();
+  await phone.map.moveCamera({ center: coordinates, zoom });
+  await phone.map.tap(coordinates);
+
+  const heading = page.getByRole('heading', { name: title, exact: true });
+  const chooserRow = page.getByTestId('sheet-content').getByRole('button', { name: `${title},` });
+  await expect(heading.or(chooserRow)).toBeVisible();
+  if (await chooserRow.isVisible()) await chooserRow.click();
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeVisible();
+  await phone.map.waitForIdle();
+}
+
+/** Drags the open sheet to its full height and scrolls its content to the end. */
+export async function scrollSheetToEnd(page) {
+  const content = page.getByTestId('sheet-content');
+  await content.hover({ trial: true, position: { x: 10, y: 10 } });
+  const { x, y } = await content.boundingBox();
+  await page.mouse.move(x + 10, y - 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 10, 100, { steps: 10 });
+  await page.mouse.up();
+  await content.hover({ trial: true, position: { x: 10, y: 10 } });
+  await content.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+}
