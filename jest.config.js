@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
   'flatbush',
   'flatqueue',
+  'jsts',
   'cheap-ruler',
   'suncalc',
   'd3-array',
