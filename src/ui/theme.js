@@ -48,6 +48,8 @@ export const MAP_COLORS = {
   accent: '#1A6FE0',
   danger: '#D92D20',
   inactive: '#6B7280',
+  caution: '#D97706',
+  route: '#1B3F7A',
   ink: '#14161B',
   halo: '#FFFFFF',
   plate: 'rgba(255, 255, 255, 0.82)',

@@ -5,18 +5,23 @@ export const DEFAULT_WAYPOINT_ICON = 'flag';
  * `symbolPattern` matches the symbol names of other apps that an import maps to the icon.
  */
 export const WAYPOINT_ICONS = [
-  { id: 'flag', label: 'Flag', gpxSymbol: 'Flag, Blue', symbolPattern: /flag/i },
-  { id: 'tent', label: 'Camp', gpxSymbol: 'Campground', symbolPattern: /camp|tent|lodg|hut/i },
-  { id: 'car', label: 'Car', gpxSymbol: 'Parking Area', symbolPattern: /parking|\bcar\b|truck/i },
-  { id: 'water', label: 'Water', gpxSymbol: 'Drinking Water', symbolPattern: /water|spring/i },
-  { id: 'paw', label: 'Game', gpxSymbol: 'Animal Tracks', symbolPattern: /animal|game|hunt/i },
-  { id: 'fish', label: 'Fishing', gpxSymbol: 'Fishing Area', symbolPattern: /fish/i },
-  { id: 'binoculars', label: 'Lookout', gpxSymbol: 'Scenic Area', symbolPattern: /scenic|view/i },
-  { id: 'alert', label: 'Hazard', gpxSymbol: 'Danger Area', symbolPattern: /danger|hazard|skull/i },
+  { id: 'flag', gpxSymbol: 'Flag, Blue', symbolPattern: /flag/i },
+  { id: 'tent', gpxSymbol: 'Campground', symbolPattern: /camp|tent|lodg|hut/i },
+  { id: 'car', gpxSymbol: 'Parking Area', symbolPattern: /parking|\bcar\b|truck/i },
+  { id: 'water', gpxSymbol: 'Drinking Water', symbolPattern: /water|spring/i },
+  { id: 'paw', gpxSymbol: 'Animal Tracks', symbolPattern: /animal|game|hunt/i },
+  { id: 'fish', gpxSymbol: 'Fishing Area', symbolPattern: /fish/i },
+  { id: 'binoculars', gpxSymbol: 'Scenic Area', symbolPattern: /scenic|view/i },
+  { id: 'alert', gpxSymbol: 'Danger Area', symbolPattern: /danger|hazard|skull/i },
 ];
 
 export function getWaypointIcon(iconId) {
   return WAYPOINT_ICONS.find(({ id }) => id === iconId);
+}
+
+/** Returns the id of the marker style and image that draw the icon. */
+export function getWaypointMarkerId(iconId) {
+  return `waypoint-${iconId}`;
 }
 
 /** Returns the id of the icon closest to a GPX `symbol`, or the default icon's. */

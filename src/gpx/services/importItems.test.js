@@ -1,6 +1,6 @@
 import { DOMParser } from '@xmldom/xmldom';
 import { gpx } from '@tmcw/togeojson';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createApp } from '../../app/createApp';

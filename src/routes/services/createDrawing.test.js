@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createDrawing } from './createDrawing';

@@ -1,0 +1,33 @@
+import { formatLength } from '../../format/formatQuantity';
+
+const FINDING_MESSAGES = {
+  none: 'has no mapped public access',
+  unknown: 'is unknown: there’s no access data for it on this phone',
+  nearEdge: 'is near the edge of public access',
+};
+
+/** Returns whether a stretch total is long enough to show; shorter ones round to "0 m". */
+export function isReportableLength(lengthM) {
+  return lengthM >= 0.5;
+}
+
+/**
+ * Summarises the `lengthByStatus` of an access check as `{ tone, icon, findings }`, where each
+ * finding is `{ lengthText, message }`. The tone is `success` only when all of it has access.
+ */
+export function describeRouteAccess(lengthByStatus) {
+  const hasStatus = (status) => isReportableLength(lengthByStatus[status]);
+  const findings = Object.entries(FINDING_MESSAGES)
+    .filter(([status]) => hasStatus(status))
+    .map(([status, message]) => ({ lengthText: formatLength(lengthByStatus[status]), message }));
+
+  if (hasStatus('none')) return { tone: 'warning', icon: 'warning-outline', findings };
+  if (hasStatus('unknown')) return { tone: 'neutral', icon: 'help-circle-outline', findings };
+  if (hasStatus('nearEdge')) return { tone: 'neutral', icon: 'alert-circle-outline', findings };
+  if (!hasStatus('access')) {
+    const finding = { lengthText: null, message: 'This route is too short to check' };
+    return { tone: 'neutral', icon: 'help-circle-outline', findings: [finding] };
+  }
+  const finding = { lengthText: null, message: 'All of it is on mapped public access' };
+  return { tone: 'success', icon: 'checkmark-circle-outline', findings: [finding] };
+}
