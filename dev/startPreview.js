@@ -3,6 +3,6 @@ import { BUNDLER_PORT, runDevelopmentServers } from './servers/runDevelopmentSer
 
 runDevelopmentServers({
   projectDirectory: __dirname,
-  expoArguments: [],
+  expoArguments: ['--localhost'],
   formatInstructions: () => `Preview:      http://localhost:${BUNDLER_PORT}`,
 });

@@ -12,7 +12,7 @@ const ASSET_DIRECTORY = path.join(__dirname, '..', 'assets');
 const LIBRARY_DIRECTORY = path.dirname(require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));
 const VIEWPORT = { width: 200, height: 150 };
 const PIXEL_RATIO = 1.6;
-const CAMERA = { center: convertToCoordinates([-0.2, -0.4]), zoom: 11 };
+const CAMERA = { center: convertToCoordinates([-0.05, -0.25]), zoom: 11 };
 const PAGE = '<body style="margin: 0; height: 100vh">';
 
 /** Serves the page, maplibre-gl and the bundled glyphs on the map provider's origin. */
@@ -20,9 +20,10 @@ async function routePageFiles(context) {
   await context.route('**/page.html', (route) =>
     route.fulfill({ contentType: 'text/html', body: PAGE }),
   );
-  await context.route('**/*.mjs', (route) =>
-    route.fulfill({ path: path.join(LIBRARY_DIRECTORY, path.basename(route.request().url())) }),
-  );
+  await context.route(/\.mjs\b/, (route) => {
+    const { pathname } = new URL(route.request().url());
+    return route.fulfill({ path: path.join(LIBRARY_DIRECTORY, pathname) });
+  });
   await context.route('**/fonts/**', (route) => {
     const [, styleName, start, end] = route
       .request()
@@ -35,7 +36,10 @@ async function routePageFiles(context) {
 
 async function renderStyle(page, styleUrl) {
   await page.goto(new URL('/page.html', styleUrl).href);
-  const options = { ...CAMERA, style: styleUrl, attributionControl: false, fadeDuration: 0 };
+  const style = await (await fetch(styleUrl)).json();
+  // The frame would cut through a peak's label.
+  style.layers = style.layers.filter(({ id }) => id !== 'peak-labels');
+  const options = { ...CAMERA, style, attributionControl: false, fadeDuration: 0 };
   await page.evaluate(`import('/maplibre-gl.mjs').then(async ({ Map }) => {
     await new Map({ container: document.body, ...${JSON.stringify(options)} }).once('idle');
   })`);

@@ -8,30 +8,30 @@ const ICON_SIZE = 1024;
 const COLORS = { sky: '#0B3B2A', farHill: '#0E6B41', nearHill: '#12995A', sun: '#F2C200' };
 // [x, y of the base, height], from the nearest post to the farthest.
 const POSTS = [
-  [262, 850, 430],
-  [490, 722, 325],
-  [662, 626, 246],
-  [790, 554, 186],
+  [250, 862, 540],
+  [500, 712, 400],
+  [684, 602, 296],
+  [818, 524, 220],
 ];
-const WIRE_HEIGHT_RATIOS = [0.36, 0.68];
+const WIRE_HEIGHT_RATIOS = [0.3, 0.53, 0.76];
 
 function drawPost([x, baseY, height]) {
-  const halfWidth = height * 0.095;
-  const shoulderY = baseY - height + halfWidth;
-  return `<path d="M${x - halfWidth} ${baseY}V${shoulderY}L${x} ${baseY - height}
-    L${x + halfWidth} ${shoulderY}V${baseY}Z" fill="#fff" stroke="#fff" stroke-width="14"/>`;
+  const width = height * 0.17;
+  const bevelHeight = width * 0.4;
+  return `<path d="M${x - width / 2} ${baseY}v${bevelHeight - height}l${width} ${-bevelHeight}V${baseY - bevelHeight}Z"
+    fill="#fff" stroke="#fff" stroke-width="18"/>`;
 }
 
 function drawWire(heightRatio) {
   const points = POSTS.map(([x, baseY, height]) => [x, baseY - height * heightRatio]);
-  return `<polyline points="${points.join(' ')}" fill="none" stroke="#fff" stroke-width="24"/>`;
+  return `<polyline points="${points.join(' ')}" fill="none" stroke="#fff" stroke-width="17"/>`;
 }
 
 /** Draws a fence that climbs a hill. The land extends past the icon for adaptive icon masks. */
 function drawScene() {
   return `<rect x="-512" y="-512" width="2048" height="2048" fill="${COLORS.sky}"/>
-    <circle cx="330" cy="262" r="92" fill="${COLORS.sun}"/>
-    <path d="M-512 760L-60 560L120 620L560 330L700 400L900 250L1536 620V1536H-512Z"
+    <circle cx="392" cy="190" r="76" fill="${COLORS.sun}"/>
+    <path d="M-512 760L-60 560L90 640L760 190L1000 380L1536 200V1536H-512Z"
       fill="${COLORS.farHill}"/>
     <path d="M-512 1240L790 512Q1050 370 1536 380V1536H-512Z" fill="${COLORS.nearHill}"/>
     <g stroke-linejoin="round">
@@ -55,7 +55,7 @@ async function generateIcons() {
   await renderSvg(scene).removeAlpha().toFile(path.join(OUTPUT_DIRECTORY, 'icon.png'));
   // Android masks an adaptive icon, and its splash image, to the central two thirds.
   await renderSvg(scene, 290).toFile(path.join(OUTPUT_DIRECTORY, 'adaptive-icon.png'));
-  await renderSvg(roundedScene, 120).toFile(path.join(OUTPUT_DIRECTORY, 'splash-icon.png'));
+  await renderSvg(roundedScene, 170).toFile(path.join(OUTPUT_DIRECTORY, 'splash-icon.png'));
 }
 
 generateIcons();

@@ -92,14 +92,14 @@ export function createTileRenderer(district) {
       const layers = getDistrictData().getTileLayers(tile);
       const svg = drawImagery(layers, { size: TILE_SIZE, tileWidthM });
       if (intersectsDistrict(tile)) {
-        const shade = { input: renderShadePixels(tile, 190), ...RAW_FORMAT };
+        const shade = { input: renderShadePixels(tile, 170), ...RAW_FORMAT };
         return sharp(Buffer.from(svg)).composite([shade]).webp({ effort: 0 }).toBuffer();
       }
       // Tiles of plain land or sea are identical, so a large download renders each only once.
       if (!imageryBySvg.has(svg)) imageryBySvg.set(svg, sharp(Buffer.from(svg)).webp().toBuffer());
       return imageryBySvg.get(svg);
     },
-    renderHillshadeTile: (tile) => sharp(renderShadePixels(tile, 120), RAW_FORMAT).png().toBuffer(),
+    renderHillshadeTile: (tile) => sharp(renderShadePixels(tile, 150), RAW_FORMAT).png().toBuffer(),
     renderTerrainTile(tile) {
       const { elevations } = getDistrictData();
       const pixels = renderPixels(tile, (x, y) => {

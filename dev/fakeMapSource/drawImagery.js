@@ -22,7 +22,7 @@ export function drawImagery(tileLayers, { size, tileWidthM }) {
   const paths = [
     drawLayer('land', () => fillArea(PASTURE_COLORS[0])),
     drawLayer('paddocks', drawPaddock),
-    drawLayer('bush', () => fillArea('#33552F')),
+    drawLayer('bush', () => fillArea('#3D6236')),
     drawLayer('tussock', () => fillArea('#9C9166')),
     drawLayer('rivers', ({ kind }) => strokeLine('#A3A692', WIDTHS_M[kind] * 1.3)),
     drawLayer('rivers', ({ kind }) => strokeLine('#3C6C74', WIDTHS_M[kind] * 0.7)),

@@ -75,7 +75,11 @@ export function createLabelLayers(palette) {
       layout: alongLine,
       minzoom: 13,
     }),
-    createLabelLayer('river', 'labelLines', { ...waterText, layout: alongLine, minzoom: 11 }),
+    createLabelLayer('river', 'labelLines', {
+      ...waterText,
+      layout: { ...alongLine, 'text-offset': [0, -1.1] },
+      minzoom: 11.5,
+    }),
     createLabelLayer('road', 'roads', { ...regularText, layout: alongLine, minzoom: 13 }),
     createLabelLayer('peak', 'places', {
       ...regularText,

@@ -3,11 +3,11 @@ import { CELL_SIZE_KM, COLUMN_COUNT, createDistanceGrid, createGrid } from './gr
 import { getDistance, sampleNoise } from './shapes';
 
 const PEAK_POSITIONS = PLACES.filter(({ kind }) => kind === 'Peak').map(({ position }) => position);
-// Stands of trees on the farmland, as [x, y, radius].
+// Stands of trees on the farmland.
 const REMNANTS = [
-  [-0.45, -0.25, 0.35],
-  [2.4, -3.5, 0.6],
-  [-2.2, -6.5, 0.9],
+  { center: [-0.45, -0.25], radiusKm: 0.35 },
+  { center: [2.4, -3.5], radiusKm: 0.6 },
+  { center: [-2.2, -6.5], radiusKm: 0.9 },
 ];
 
 /** The smoothstep function: 0 at `start`, 1 at `end`. */
@@ -85,7 +85,7 @@ export function createTerrain() {
     const rangeDensity = Math.max(-0.8, Math.min(1.6, getRangeDepth(x, y) + 0.2));
     const gullyDensity = 0.55 * smoothStep(0.2, 0, creekDistances[index]);
     const remnantDistances = REMNANTS.map(
-      ([cx, cy, radius]) => getDistance([cx, cy], [x, y]) / radius,
+      ({ center, radiusKm }) => getDistance(center, [x, y]) / radiusKm,
     );
     const remnantDensity = 1.6 * smoothStep(1.6, 0.4, Math.min(...remnantDistances));
     const density =

@@ -9,6 +9,7 @@ const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'sample-district'
 const SOURCE_DIRECTORIES = ['dev/sampleDistrict', 'publisher', 'src/search/services'].map(
   (directory) => path.join(PROJECT_DIRECTORY, directory),
 );
+const MAX_ENTRY_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Hashes the generator, the publisher and today's date, to which the news items are relative. */
 function computeCacheKey() {
@@ -31,9 +32,19 @@ export function getDistrictPaths(directory) {
   };
 }
 
+function removeExpiredEntries() {
+  for (const name of fs.readdirSync(CACHE_DIRECTORY)) {
+    const entryPath = path.join(CACHE_DIRECTORY, name);
+    const stats = fs.statSync(entryPath, { throwIfNoEntry: false });
+    const isExpired = stats && Date.now() - stats.mtimeMs > MAX_ENTRY_AGE_MS;
+    if (isExpired) fs.rmSync(entryPath, { recursive: true, force: true });
+  }
+}
+
 /** Builds in a child process, outside Jest's slower sandbox, then renames atomically. */
 async function buildCacheEntry(directory) {
   fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
+  removeExpiredEntries();
   const buildDirectory = fs.mkdtempSync(`${directory}-`);
   try {
     const scriptPath = path.join(__dirname, 'buildSampleDistrict.js');
