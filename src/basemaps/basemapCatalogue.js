@@ -37,7 +37,7 @@ export const BASEMAPS = [
   {
     id: 'imageryLabels',
     name: 'Imagery with labels',
-    description: 'Aerial photos with roads and names',
+    description: 'Roads and names',
     stylePath: 'styles/aerial,labels-v2.json',
     tilesetId: 'imagery',
     onlineOnly: true,

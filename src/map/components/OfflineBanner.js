@@ -5,9 +5,9 @@ import { useIsOnline } from '../../network/useIsOnline';
 import MapNotice from './MapNotice';
 
 const FAULT_MESSAGES = {
-  timeout: 'The data service isn’t answering. Showing saved data.',
-  refused: 'The data service is unavailable. Showing saved data.',
-  invalid: 'The latest data couldn’t be read. Showing saved data.',
+  timeout: 'Offline: the data service isn’t answering.',
+  refused: 'Offline: the data service is unavailable.',
+  invalid: 'The latest data couldn’t be read.',
 };
 
 /** Says that the map shows saved data, and whether the network or the file store is the cause. */

@@ -12,7 +12,7 @@ export function useAttribution() {
   const layersById = useStore(layers.store, (state) => state.layers);
   const enabled = useStore(layers.preferences, (state) => state.enabled);
   const layerCredits = Object.values(layersById)
-    .filter((layer) => enabled[layer.id])
+    .filter((layer) => enabled[layer.id] && layer.version > 0)
     .map((layer) => layer.attribution ?? layer.sourceBody);
   return formatAttribution([basemapCredit ?? 'LINZ CC BY 4.0', ...layerCredits]);
 }
