@@ -17,7 +17,7 @@ export function createBrowserDevice() {
     shareFile: async (uri, options) =>
       device.shareFile(await copyToObjectUrl(uri, options.mimeType), options),
     savePhoto: async (uri) => device.savePhoto(await copyToObjectUrl(uri, 'image/png')),
-    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
+    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'base64' }),
     async pickDocument() {
       const { assets } = await getDocumentAsync();
       if (!assets) return null;

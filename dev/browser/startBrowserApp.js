@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
+import { createSqlite } from '../../src/platform/createSqlite';
 import { readConfig } from '../../src/platform/readConfig';
-import { sqlite } from '../../src/platform/sqlite';
+
 import { seedInitialCamera } from '../seedInitialCamera';
 import { createSimulatedLocation } from '../standIns/createSimulatedLocation';
 import { createSwitchableNetwork } from '../standIns/createSwitchableNetwork';
@@ -44,7 +45,7 @@ function createBrowserServices(options) {
     network,
     files: createBrowserFiles('files'),
     temporaryFiles: createBrowserFiles('cache'),
-    sqlite,
+    sqlite: createSqlite(),
     keyValueStorage: AsyncStorage,
     location: createSimulatedLocation(options.location),
     device: createBrowserDevice(),

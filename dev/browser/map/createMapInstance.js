@@ -1,5 +1,7 @@
 import { Map as MapLibreMap } from 'maplibre-gl';
 
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../../../src/map/mapZoomLimits';
+
 const LONG_PRESS_MS = 500;
 
 const isDeviceUrl = (url) => url.startsWith(`${window.location.origin}/_device/`);
@@ -69,8 +71,8 @@ export function createMapInstance(container, getProps) {
     container,
     style: mapStyle,
     ...initialCamera,
-    minZoom: 3,
-    maxZoom: 19,
+    minZoom: MIN_MAP_ZOOM,
+    maxZoom: MAX_MAP_ZOOM,
     maxPitch: 0,
     dragRotate: false,
     attributionControl: false,

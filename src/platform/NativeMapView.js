@@ -1,0 +1,122 @@
+import { Camera, Map as MapLibreMap } from '@maplibre/maplibre-react-native';
+import { deleteAsync } from 'expo-file-system/legacy';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../map/mapZoomLimits';
+import { SourceRegistryContext } from './SourceRegistryContext';
+import { subscribeToMapErrors } from './subscribeToMapErrors';
+
+const toPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
+
+function toViewport({ center, zoom, bounds, userInteraction = false }) {
+  return { center, zoom, bbox: bounds, isUserGesture: userInteraction };
+}
+
+function createHandle(mapRef, cameraRef, sources) {
+  return {
+    moveCamera({ center, zoom, durationMs = 0 }) {
+      if (durationMs === 0) cameraRef.current.jumpTo({ center, zoom });
+      else cameraRef.current.easeTo({ center, zoom, duration: durationMs });
+    },
+    // MapLibre reads an empty list of layers as every layer.
+    queryFeatures: async (box, layerIds) =>
+      layerIds.length === 0 ? [] : mapRef.current.queryRenderedFeatures(box, { layers: layerIds }),
+    getClusterZoom: (sourceId, clusterId) =>
+      sources.get(sourceId).getClusterExpansionZoom(clusterId),
+    async takeSnapshot() {
+      // iOS returns a bare path and Android a file URI.
+      const path = await mapRef.current.createStaticMapImage({ output: 'file' });
+      const uri = path.startsWith('/') ? `file://${path}` : path;
+      return { uri, release: () => deleteAsync(uri, { idempotent: true }) };
+    },
+  };
+}
+
+function useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds) {
+  const appliedIdsRef = useRef([]);
+  useEffect(() => {
+    if (!isStyleLoaded) return;
+    const appliedIds = appliedIdsRef.current;
+    const setVisibility = (sourceId, isVisible) =>
+      mapRef.current
+        .setSourceVisibility(isVisible, sourceId)
+        .catch((error) => console.warn(`Toggling source "${sourceId}" failed: ${error.message}`));
+    appliedIds
+      .filter((id) => !hiddenSourceIds.includes(id))
+      .forEach((id) => setVisibility(id, true));
+    hiddenSourceIds
+      .filter((id) => !appliedIds.includes(id))
+      .forEach((id) => setVisibility(id, false));
+    appliedIdsRef.current = hiddenSourceIds;
+  }, [mapRef, isStyleLoaded, hiddenSourceIds]);
+}
+
+/**
+ * A north-up MapLibre map without ornaments. `mapStyle` and `initialCamera` are read once, because
+ * replacing the style of a live map can crash Android: remount by `key` instead. The children
+ * mount, and the ref may be called, once `onReady` has fired.
+ */
+export default function NativeMapView({
+  ref,
+  mapStyle,
+  initialCamera,
+  hiddenSourceIds = [],
+  isPanEnabled = true,
+  children,
+  ...callbacks
+}) {
+  const mapRef = useRef(null);
+  const cameraRef = useRef(null);
+  const [sources] = useState(() => new Map());
+  const [styleText] = useState(() => JSON.stringify(mapStyle));
+  const [initialViewState] = useState(initialCamera);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+
+  useImperativeHandle(ref, () => createHandle(mapRef, cameraRef, sources), [sources]);
+  useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds);
+
+  const reportLoadError = useEffectEvent((message) => callbacks.onLoadError?.(message));
+  useEffect(() => subscribeToMapErrors((message) => reportLoadError(message)), []);
+
+  async function handleStyleLoad() {
+    setIsStyleLoaded(true);
+    // The call is rejected if the map unmounts before the native side answers.
+    const viewState = await mapRef.current.getViewState().catch(() => null);
+    if (!mapRef.current) return;
+    if (viewState) callbacks.onViewportChange?.(toViewport(viewState));
+    callbacks.onReady?.();
+  }
+
+  // Until the style has loaded, region events describe the default camera at 0°, 0°.
+  const forwardViewport = (callback) => (event) =>
+    isStyleLoaded && callback?.(toViewport(event.nativeEvent));
+
+  return (
+    <MapLibreMap
+      ref={mapRef}
+      testID="native-map"
+      mapStyle={styleText}
+      dragPan={isPanEnabled}
+      touchRotate={false}
+      touchPitch={false}
+      attribution={false}
+      logo={false}
+      compass={false}
+      scaleBar={false}
+      onPress={(event) => callbacks.onPress?.(toPress(event.nativeEvent))}
+      onLongPress={(event) => callbacks.onLongPress?.(toPress(event.nativeEvent))}
+      onRegionIsChanging={forwardViewport(callbacks.onViewportMove)}
+      onRegionDidChange={forwardViewport(callbacks.onViewportChange)}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onDidFailLoadingMap={() => callbacks.onLoadError?.('Failed to load the map style.')}
+    >
+      <Camera
+        ref={cameraRef}
+        initialViewState={initialViewState}
+        minZoom={MIN_MAP_ZOOM}
+        maxZoom={MAX_MAP_ZOOM}
+      />
+      {isStyleLoaded && <SourceRegistryContext value={sources}>{children}</SourceRegistryContext>}
+    </MapLibreMap>
+  );
+}

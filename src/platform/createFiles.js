@@ -1,0 +1,65 @@
+import { Asset } from 'expo-asset';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+// The class API deletes and lists on the JavaScript thread, and a region has up to 60,000 files.
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+
+// The native error text is localised, so a failed write is judged by the space that is left.
+const MIN_FREE_BYTES = 10e6;
+
+/** Percent-encodes `path`, but keeps the braces of map templates such as `{z}/{x}/{y}`. */
+function encodePath(path) {
+  return path.replace(/[^/{}]+/g, encodeURIComponent);
+}
+
+function describeEntry(entry) {
+  const isDirectory = entry instanceof Directory;
+  return {
+    name: entry.name,
+    isDirectory,
+    byteCount: isDirectory ? 0 : entry.size,
+    modifiedAt: isDirectory ? 0 : entry.lastModified,
+  };
+}
+
+async function writeAtomically(file, content) {
+  const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
+  try {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    temporaryFile.write(content);
+    await temporaryFile.move(file, { overwrite: true });
+  } catch (error) {
+    const isDiskFull = Paths.availableDiskSpace < content.length + MIN_FREE_BYTES;
+    if (temporaryFile.exists) temporaryFile.delete();
+    if (!isDiskFull) throw error;
+    const message = `Writing "${file.name}" failed: the disk is full.`;
+    throw Object.assign(new Error(message, { cause: error }), { code: 'DISK_FULL' });
+  }
+}
+
+/** The `files` service for the paths under `rootDirectory`, an expo-file-system `Directory`. */
+export function createFiles(rootDirectory) {
+  const rootUri = rootDirectory.uri.replace(/\/$/, '');
+  const getUri = (path) => `${rootUri}/${encodePath(path)}`;
+  const getFile = (path) => new File(getUri(path));
+  const hasPath = (path) => Paths.info(getUri(path)).exists;
+  const writeFile = async (path, content) => writeAtomically(getFile(path), content);
+
+  return {
+    getUri,
+    exists: async (path) => hasPath(path),
+    readText: async (path) => getFile(path).text(),
+    readBytes: async (path) => getFile(path).bytes(),
+    writeText: writeFile,
+    writeBytes: writeFile,
+    remove: (path) => deleteAsync(getUri(path), { idempotent: true }),
+    list: async (path) =>
+      hasPath(path) ? new Directory(getUri(path)).list().map(describeEntry) : [],
+    listNames: async (path) => (hasPath(path) ? readDirectoryAsync(getUri(path)) : []),
+    getFreeBytes: async () => Paths.availableDiskSpace,
+    async copyAsset(assetModule, path) {
+      const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
+      await writeFile(path, await new File(localUri).bytes());
+    },
+  };
+}

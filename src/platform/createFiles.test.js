@@ -1,0 +1,92 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+
+import { createFiles } from './createFiles';
+
+// jest-expo backs expo-file-system's classes with the library's own in-memory file system.
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+const rootDirectory = new Directory(Paths.document, 'offline');
+const files = createFiles(rootDirectory);
+
+function failWrites(freeByteCount) {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(freeByteCount);
+  jest.spyOn(File.prototype, 'move').mockRejectedValue(new Error('Native failure'));
+}
+
+beforeEach(() => {
+  if (rootDirectory.exists) rootDirectory.delete();
+  jest.restoreAllMocks();
+});
+
+test('reads back text written to a new directory', async () => {
+  await files.writeText('styles/a b/style.json', 'Ōhakune');
+
+  expect(await files.readText('styles/a b/style.json')).toBe('Ōhakune');
+});
+
+test('replaces the content of an existing file', async () => {
+  await files.writeBytes('tile.pbf', Uint8Array.of(1, 2));
+  await files.writeBytes('tile.pbf', Uint8Array.of(3));
+
+  expect([...(await files.readBytes('tile.pbf'))]).toEqual([3]);
+});
+
+test('a failed write keeps the previous content', async () => {
+  await files.writeText('style.json', 'old');
+  failWrites(1e9);
+
+  await expect(files.writeText('style.json', 'new')).rejects.toThrow('Native failure');
+
+  expect(await files.readText('style.json')).toBe('old');
+});
+
+test('a failed write leaves no temporary file', async () => {
+  failWrites(1e9);
+
+  await expect(files.writeText('style.json', 'new')).rejects.toThrow();
+
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test('a write on a full disk rejects with DISK_FULL', async () => {
+  failWrites(0);
+
+  await expect(files.writeText('style.json', 'new')).rejects.toMatchObject({ code: 'DISK_FULL' });
+});
+
+test('getUri encodes a path but not its template braces', () => {
+  expect(files.getUri('a b/{z}/{x}.pbf')).toBe('file:///mock/document/offline/a%20b/{z}/{x}.pbf');
+});
+
+test('exists is true for a directory', async () => {
+  await files.writeText('photos/a.jpg', 'abc');
+
+  expect(await files.exists('photos')).toBe(true);
+});
+
+test('list describes each entry', async () => {
+  await files.writeText('photos/a.jpg', 'abc');
+
+  expect(await files.list('photos')).toEqual([
+    { name: 'a.jpg', isDirectory: false, byteCount: 3, modifiedAt: expect.any(Number) },
+  ]);
+});
+
+test.each(['list', 'listNames'])('%s of a missing directory is empty', async (methodName) => {
+  expect(await files[methodName]('missing')).toEqual([]);
+});
+
+test('listNames reads the directory off the JavaScript thread', async () => {
+  await files.writeText('photos/a.jpg', 'abc');
+
+  await files.listNames('photos');
+
+  expect(readDirectoryAsync).toHaveBeenCalledWith(files.getUri('photos'));
+});
+
+test('remove accepts a missing path', async () => {
+  await files.remove('missing');
+
+  expect(deleteAsync).toHaveBeenCalledWith(files.getUri('missing'), { idempotent: true });
+});
