@@ -144,7 +144,7 @@ export const PLACES = [
   ['Kōura Beach', 'Town', '5.8,-1.9'],
   ['Mānuka Crossing', 'Locality', '-3.6,-4.3'],
   ['Pīpipi', 'Locality', '3.4,-6.5'],
-  ['Kārearea Station', 'Locality', '3.5,0.7'],
+  ['Kārearea Station', 'Locality', '4.1,0.9'],
   ['Lake Kōkōwai', 'Lake', '-1.47,-1.2'],
   ['Kōura Bay', 'Bay', '7.6,-3.7'],
   ['Pūkohu Range', 'Range', '-3.6,7.8'],
