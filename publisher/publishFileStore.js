@@ -39,15 +39,20 @@ async function buildLayer(layer, { inputDirectory, log }) {
 
 async function buildSearchIndex(featureEntries, gazetteer, { inputDirectory, log }) {
   log('Search index');
-  const { records, reports } = await collectRecords(gazetteer?.sources ?? [], {
+  const { sources = [], localityKinds = [], ...metadata } = gazetteer ?? {};
+  const { records, reports } = await collectRecords(sources, {
     schemaByKind: GAZETTEER_SCHEMAS,
     inputDirectory,
     log,
   });
   const entries = [...featureEntries, ...listSearchEntries(records, null)];
-  const file = createSearchFile(entries, gazetteer?.localityKinds ?? []);
+  const file = createSearchFile(entries, localityKinds);
   log(`  ${formatCount(file.entryCount, 'name')}, ${formatByteCount(file.content.length)}`);
-  return { entry: { url: file.url, byteCount: file.content.length }, files: [file], reports };
+  return {
+    entry: { ...metadata, url: file.url, byteCount: file.content.length },
+    files: [file],
+    reports,
+  };
 }
 
 /**

@@ -135,6 +135,8 @@ const configSchema = z.strictObject({
   news: createUniqueListSchema(newsItemSchema).default([]),
   gazetteer: z
     .strictObject({
+      attribution: textSchema.optional(),
+      licence: textSchema.optional(),
       localityKinds: z.array(textSchema).default(['City', 'Town']),
       sources: z.array(sourceSchema).min(1),
     })

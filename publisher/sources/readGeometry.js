@@ -1,12 +1,7 @@
 import { containsBbox, getCoordinatesBbox } from '../../src/geo/bbox';
 import { convertFromNztm } from '../../src/geo/nztm';
+import { TERRITORY_BBOXES } from '../../src/geo/territory';
 import { PublishError } from '../PublishError';
-
-// The main islands with the subantarctic islands; the Chatham and Kermadec Islands.
-const TERRITORY_BBOXES = [
-  [165, -53, 180, -33],
-  [-180, -45, -175, -29],
-];
 
 const GEOMETRY_TYPES = {
   Point: { kind: 'point', depth: 0, isMultiPart: false },

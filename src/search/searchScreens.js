@@ -1,1 +1,5 @@
-export const SEARCH_SCREENS = {};
+import SearchScreen from './screens/SearchScreen';
+
+export const SEARCH_SCREENS = {
+  Search: { component: SearchScreen, options: { animation: 'fade' } },
+};

@@ -1,6 +1,6 @@
-const FULL_WORDS = new Map([
+const CANONICAL_WORDS = new Map([
   ['mt', 'mount'],
-  ['st', 'saint'],
+  ['saint', 'st'],
   ['biv', 'bivouac'],
   ['bivvy', 'bivouac'],
 ]);
@@ -15,14 +15,12 @@ export function splitWords(text) {
     .filter(Boolean);
 }
 
-export function expandAbbreviation(word) {
-  return FULL_WORDS.get(word) ?? word;
-}
-
 /**
  * Returns the form in which names are compared: "Mt Ngāuruhoe" becomes "mount ngauruhoe". The
  * publisher stores these keys, so a change here needs a new `SEARCH_FORMAT_VERSION`.
  */
 export function createSearchKey(text) {
-  return splitWords(text).map(expandAbbreviation).join(' ');
+  return splitWords(text)
+    .map((word) => CANONICAL_WORDS.get(word) ?? word)
+    .join(' ');
 }
