@@ -42,6 +42,12 @@ export async function createLocationModule({ services, map }) {
     map.followPoint(followedCoordinates, LOCATE_ZOOM);
   }
 
+  function startFollowing() {
+    followedCoordinates = null;
+    followStore.setState({ isFollowing: true });
+    followFix();
+  }
+
   function stopFollowing() {
     followStore.setState({ isFollowing: false });
   }
@@ -50,9 +56,7 @@ export async function createLocationModule({ services, map }) {
   async function locate() {
     await tracker.requestPermission();
     preferences.setState({ isOn: true });
-    followedCoordinates = null;
-    followStore.setState({ isFollowing: true });
-    followFix();
+    startFollowing();
     await updateSensors();
   }
 
@@ -62,11 +66,17 @@ export async function createLocationModule({ services, map }) {
     tracker.stop();
   }
 
+  // The position sheet needs the dot in view above it; any other sheet is about something else.
+  function handleSheetChange(sheet) {
+    const shouldFollow = sheet ? sheet.type === 'position' : followStore.getState().isFollowing;
+    if (shouldFollow) startFollowing();
+    else stopFollowing();
+  }
+
   function handleMapChange(state, previous) {
     const hasChanged = (field) => state[field] !== previous[field];
     if (['userPanCount', 'cameraRequestCount', 'tool'].some(hasChanged)) stopFollowing();
-    // The position sheet is about the position; any other sheet is about something else on the map.
-    if (hasChanged('sheet') && state.sheet && state.sheet.type !== 'position') stopFollowing();
+    if (hasChanged('sheet')) handleSheetChange(state.sheet);
     if (hasChanged('isVisible')) updateSensors();
   }
 

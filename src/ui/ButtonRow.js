@@ -16,5 +16,5 @@ export default function ButtonRow({ children, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -15,6 +15,8 @@ import StatusRow from './StatusRow';
 
 const CARD_PADDING = 12;
 
+const preventWrapping = (text) => text.replace(/ /g, '\u00A0');
+
 /** Answers "What land am I on?" while location is on, or says why it cannot. */
 export default function AccessStatusCard() {
   const { location, map } = useApp();
@@ -24,7 +26,7 @@ export default function AccessStatusCard() {
 
   const detail = problem
     ? description.detail
-    : `${description.detail} · ${formatAccuracy(fix.accuracyM)}`;
+    : `${description.detail} · ${preventWrapping(formatAccuracy(fix.accuracyM))}`;
   return (
     <View testID="access-status-card" style={[styles.card, { backgroundColor: colors.surface }]}>
       {problem?.action && !fix ? (

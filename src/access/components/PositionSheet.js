@@ -5,7 +5,11 @@ import HuntingAreaStatus from '../../huntFish/components/HuntingAreaStatus';
 import CoordinateList from '../../location/components/CoordinateList';
 import LocationActionButton from '../../location/components/LocationActionButton';
 import PositionButtons from '../../location/components/PositionButtons';
-import { formatAccuracy, formatFixAge } from '../../location/services/describeLocation';
+import {
+  formatAccuracy,
+  formatFixAge,
+  formatFixNote,
+} from '../../location/services/describeLocation';
 import Sheet from '../../map/components/Sheet';
 import Button from '../../ui/Button';
 import HelpLink from '../../ui/HelpLink';
@@ -50,14 +54,14 @@ export default function PositionSheet() {
       {problem?.action && <LocationActionButton action={problem.action} />}
       {fix && (
         <>
+          <CoordinateList isLarge coordinates={fix.coordinates} />
           <Text variant="secondary">
             Rural boundaries can be out by up to 100 m, and a fence may not follow them.
           </Text>
-          <CoordinateList isLarge coordinates={fix.coordinates} />
           <PositionButtons
             coordinates={fix.coordinates}
             title={isStale ? 'My last known position' : 'My position'}
-            note={fixText}
+            note={formatFixNote(fix)}
           >
             <SavePlaceButton coordinates={fix.coordinates} defaultName="" />
             <Button

@@ -15,13 +15,13 @@ export default function AccessLayers() {
   const { data, visibility } = useLayerSource('publicAccess', 'polygon');
   const opacity = useStore(layers.preferences, (state) => state.accessOpacity);
   const hiddenTypeIds = useStore(layers.preferences, (state) => state.hiddenAccessTypes);
-  const hasCasing = useStore(
+  const hasUnderlay = useStore(
     basemaps.store,
     (state) => !PALE_BASEMAP_IDS.includes(state.basemapId),
   );
   const mapLayers = useMemo(
-    () => createAccessLayers({ opacity, hiddenTypeIds, visibility, hasCasing }),
-    [opacity, hiddenTypeIds, visibility, hasCasing],
+    () => createAccessLayers({ opacity, hiddenTypeIds, visibility, hasUnderlay }),
+    [opacity, hiddenTypeIds, visibility, hasUnderlay],
   );
   useFeaturePressTarget('publicAccess', PRESSABLE_LAYER_IDS);
   return <MapSource id="access" data={data} layers={mapLayers} />;

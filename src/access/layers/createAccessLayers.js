@@ -36,11 +36,6 @@ function createOutlineWidth(extraWidth = 0) {
   return interpolateZoom([7, 0.4 + extraWidth / 2], [12, stripWidth], [16, 2 + extraWidth]);
 }
 
-// Outlines would merge into noise in the national view, so they appear as the user zooms in.
-function createOutlineOpacity(opacity) {
-  return interpolateZoom([5.5, 0], [8, opacity]);
-}
-
 function createLineLayer(id, filter, paint) {
   return {
     id,
@@ -76,18 +71,26 @@ function createLabelLayer(id, filter, opacity, layout) {
 }
 
 /**
- * Returns the map layers of access land. `opacity` is that of the fill. `hasCasing` adds a white
- * line under the outlines, for a basemap that is dark or itself green.
+ * Returns the map layers of access land. `opacity` is that of the fill. `hasUnderlay` adds white under
+ * the fill and outlines, so that they stand out from a basemap that is dark or itself green.
  */
-export function createAccessLayers({ opacity, hiddenTypeIds, visibility, hasCasing }) {
+export function createAccessLayers({ opacity, hiddenTypeIds, visibility, hasUnderlay }) {
   const lineOpacity = Math.min(1, opacity / OPAQUE_OUTLINE_FILL_OPACITY);
   const filterTypes = (isIncluded) => createFilter(hiddenTypeIds, isIncluded);
   const outlinePaint = {
     'line-color': matchAccessType(({ outline }) => outline),
     'line-width': createOutlineWidth(),
-    'line-opacity': createOutlineOpacity(lineOpacity),
+    // Outlines would merge into noise in the national view, so they appear on zooming in.
+    'line-opacity': interpolateZoom([5.5, 0], [8, lineOpacity]),
   };
   const layers = [
+    {
+      id: 'access-underlay',
+      slot: 'accessFill',
+      type: 'fill',
+      filter: filterTypes(),
+      paint: { 'fill-color': MAP_COLORS.halo, 'fill-opacity': hasUnderlay ? 0.7 * opacity : 0 },
+    },
     {
       id: 'access-fill',
       slot: 'accessFill',
@@ -99,7 +102,7 @@ export function createAccessLayers({ opacity, hiddenTypeIds, visibility, hasCasi
     createLineLayer('access-casing', filterTypes(), {
       'line-color': MAP_COLORS.halo,
       'line-width': createOutlineWidth(2),
-      'line-opacity': createOutlineOpacity(hasCasing ? 0.85 * lineOpacity : 0),
+      'line-opacity': interpolateZoom([9, 0], [11, hasUnderlay ? 0.85 * lineOpacity : 0]),
     }),
     createLineLayer(
       'access-outline',

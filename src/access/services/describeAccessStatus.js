@@ -29,8 +29,8 @@ function describeNearBoundary(accessStatus) {
   const conditionsText = hasConditions ? ' · Conditions apply' : '';
   const accessText =
     accessStatus.accessTypes.length > 0
-      ? `${label} is mapped here, with its edge ${formatEdgeOffset(accessStatus)}`
-      : `${label} is mapped ${formatEdgeOffset(accessStatus)}`;
+      ? `${label} here, edge ${formatEdgeOffset(accessStatus)}`
+      : `${label} ${formatEdgeOffset(accessStatus)}`;
   return {
     tone: 'warning',
     icon: 'help',
@@ -63,7 +63,7 @@ const DESCRIBERS = {
     tone: 'neutral',
     icon: 'cloud-offline-outline',
     title: 'No access data for this spot',
-    detail: 'It isn’t on this phone. Download the area while you have signal',
+    detail: 'Not on this phone. Download areas before you go',
     label: 'No access data on this phone',
     help: { articleId: 'download-a-region', label: 'Using maps without signal' },
   }),

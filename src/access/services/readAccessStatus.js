@@ -11,12 +11,11 @@ export function isAccuracySufficient(accuracyM) {
  * user's filters. Resolves to the result of `classifyAccess` with its `feature`, or to a `status` of
  * `imprecise` or `noData`. Missing data is requested.
  */
-export async function readAccessStatus(layers, { coordinates, accuracyM, signal }) {
+export async function readAccessStatus(layers, { coordinates, accuracyM }) {
   if (!isAccuracySufficient(accuracyM)) return { status: 'imprecise' };
   const bbox = getSearchBbox(coordinates);
   const { features, isComplete } = await layers.queryDetail('publicAccess', bbox, {
     geometryType: 'polygon',
-    signal,
   });
   if (!isComplete) {
     layers.requestDetail('publicAccess', bbox);

@@ -1,3 +1,4 @@
+import { formatClockTime, formatDate } from '../../format/formatDate';
 import { formatCount, formatDistance } from '../../format/formatQuantity';
 
 const AGE_UNITS = [
@@ -33,7 +34,7 @@ const PROBLEMS = {
   },
   approximate: {
     icon: 'radio-outline',
-    title: 'Your location is only approximate',
+    title: 'Location is approximate',
     detail: 'Turn on precise location in Settings to check what land you’re on.',
     action: 'settings',
   },
@@ -56,6 +57,13 @@ export function formatAccuracy(accuracyM) {
   return accuracyM === null ? 'GPS accuracy unknown' : `GPS ±${formatDistance(accuracyM)}`;
 }
 
+/** Formats the accuracy and time of a fix, for a message that may be read much later. */
+export function formatFixNote({ accuracyM, timestamp }) {
+  const date = new Date(timestamp);
+  const time = formatClockTime(date.getHours(), date.getMinutes());
+  return `${formatAccuracy(accuracyM)} at ${time}, ${formatDate(date.toISOString())}`;
+}
+
 /**
  * Returns `{ icon, title, detail, action }` when the location state gives no position to check, or
  * `null` for a current, precise fix. `action` is locate, retry, settings or undefined.
@@ -67,6 +75,6 @@ export function describeLocationProblem({ status, isApproximate }, fixAgeMs) {
   return {
     icon: 'time-outline',
     title: `Last position ${formatFixAge(fixAgeMs)}`,
-    detail: 'You may have moved. Waiting for GPS',
+    detail: 'Waiting for a new one',
   };
 }
