@@ -7,6 +7,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const VENDOR_FILES = [
   'canvaskit-wasm/bin/full/canvaskit.wasm',
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'sql.js/dist/sql-wasm-browser.wasm',
 ];
 const vendorDirectory = path.join(__dirname, 'public', 'vendor');
 mkdirSync(vendorDirectory, { recursive: true });
@@ -15,6 +16,6 @@ for (const file of VENDOR_FILES) {
 }
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm', 'pbf');
+config.resolver.assetExts.push('pbf');
 
 module.exports = config;

@@ -2,17 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
-import { createSqlite } from '../../src/platform/createSqlite';
 import { readConfig } from '../../src/platform/readConfig';
 
 import { seedInitialCamera } from '../seedInitialCamera';
 import { createSimulatedLocation } from '../standIns/createSimulatedLocation';
 import { createSwitchableNetwork } from '../standIns/createSwitchableNetwork';
+import { createActivityTracker } from './createActivityTracker';
 import { createBrowserDevice } from './createBrowserDevice';
-import { createBrowserFiles, startFileServiceWorker } from './createBrowserFiles';
+import { createFontScaleEmulator } from './createFontScaleEmulator';
 import { parseLaunchQuery, SAFE_AREA_INSETS } from './launchOptions';
 import { createBrowserMap } from './map/createBrowserMap';
-import { createFontScaleEmulator } from './createFontScaleEmulator';
+import { openBrowserStorage } from './openBrowserStorage';
 
 const GPS_INTERVAL_MS = 2000;
 
@@ -34,37 +34,45 @@ function repeatPosition(location) {
   }, GPS_INTERVAL_MS);
 }
 
-function createBrowserServices(options) {
+function createBrowserServices(options, storage, { trackCalls, trackFunction }) {
+  const { files, temporaryFiles, sqlite } = storage;
   const { network, fetch } = createSwitchableNetwork(
     (url, init) => window.fetch(url, { ...init, cache: 'no-store' }),
     options.isConnected,
   );
   return {
     config: options.config ?? readConfig(),
-    fetch,
+    fetch: trackFunction(fetch),
     network,
-    files: createBrowserFiles('files'),
-    temporaryFiles: createBrowserFiles('cache'),
-    sqlite: createSqlite(),
+    files: trackCalls(files),
+    temporaryFiles: trackCalls(temporaryFiles),
+    sqlite: { ...sqlite, openDatabase: (name) => sqlite.openDatabase(name).then(trackCalls) },
     keyValueStorage: AsyncStorage,
     location: createSimulatedLocation(options.location),
     device: createBrowserDevice(),
-    map: createBrowserMap(network),
+    map: createBrowserMap(network, storage),
   };
 }
 
 /** Runs the app on stand-in services. The shell and the tests drive them as `window.preview`. */
 export async function startBrowserApp() {
   const options = parseLaunchQuery(window.location.search);
-  const services = createBrowserServices(options);
-  window.preview = { ...services, setFontScale: createFontScaleEmulator() };
+  const locateFile = (name) => `/vendor/${name}`;
+  const [storage] = await Promise.all([
+    openBrowserStorage(locateFile),
+    seedInitialCamera(AsyncStorage, options.camera),
+    LoadSkiaWeb({ locateFile }),
+  ]);
+  const activity = createActivityTracker();
+  const services = createBrowserServices(options, storage, activity);
+  window.preview = {
+    ...services,
+    activity,
+    saveStorage: storage.save,
+    setFontScale: createFontScaleEmulator(),
+  };
   if (options.hasInsets) simulateSafeArea();
   repeatPosition(services.location);
-  await Promise.all([
-    startFileServiceWorker(),
-    seedInitialCamera(AsyncStorage, options.camera),
-    LoadSkiaWeb({ locateFile: (name) => `/vendor/${name}` }),
-  ]);
   // Skia's modules read CanvasKit when they are evaluated, so the app is loaded after it.
   const App = require('../../src/App').default;
   registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,11 @@
 import { runInThisContext } from 'node:vm';
 
+import { createMemoryFiles } from '../standIns/createMemoryFiles';
+import { createMemorySqlite } from '../standIns/createMemorySqlite';
 import { createRecordingDevice } from '../standIns/createRecordingDevice';
 import { createSimulatedLocation } from '../standIns/createSimulatedLocation';
 import { createSwitchableNetwork } from '../standIns/createSwitchableNetwork';
 import { createFakeMap } from './createFakeMap';
-import { createMemoryFiles } from './createMemoryFiles';
-import { createMemorySqlite } from './createMemorySqlite';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const DEFAULT_CONFIG = {

@@ -2,7 +2,7 @@ const IDLE_QUIET_MS = 500;
 const IDLE_TIMEOUT_MS = 60000;
 const LONG_PRESS_MS = 800;
 
-// Runs in the page. The app answers a camera move by loading data, so one idle event is too early.
+// Runs in the page. Idle means that neither the map nor a service of the app has been busy lately.
 async function waitForQuietMap({ quietMs, timeoutMs }) {
   const deadline = Date.now() + timeoutMs;
   let lastBusyAt = Date.now();
@@ -11,6 +11,7 @@ async function waitForQuietMap({ quietMs, timeoutMs }) {
     await new Promise((resolve) => setTimeout(resolve, 20));
     const map = window.preview.map.getInstance();
     if (!map?.loaded() || map.isMoving()) lastBusyAt = Date.now();
+    lastBusyAt = Math.max(lastBusyAt, window.preview.activity.getLastActiveAt());
   }
 }
 

@@ -21,7 +21,10 @@ export function createPhoneDriver(page, servers) {
   let isOpen = false;
 
   async function open({ camera, shouldWaitForMap = true } = {}) {
-    if (isOpen) launchOptions.location = await page.evaluate(() => window.preview.location.state);
+    if (isOpen) {
+      launchOptions.location = await page.evaluate(() => window.preview.location.state);
+      await page.evaluate(() => window.preview.saveStorage());
+    }
     await page.goto(
       `${process.env.PREVIEW_URL}/${formatLaunchQuery({ ...launchOptions, camera })}`,
     );

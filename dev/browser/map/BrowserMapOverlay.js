@@ -32,11 +32,21 @@ function updateLayer(map, layer, previousLayer) {
   map.setLayerZoomRange(layer.id, layer.minzoom, layer.maxzoom);
 }
 
+// MapLibre React Native throws on null or undefined anywhere in `paint` or `layout`.
+function assertNoNullValue({ id, paint = {}, layout = {} }) {
+  JSON.stringify({ paint, layout }, (key, value) => {
+    if (value === null || value === undefined)
+      throw new Error(`Layer "${id}" has ${value} at "${key}".`);
+    return value;
+  });
+}
+
 function updateLayers(map, sourceId, layers, previousLayers) {
   previousLayers
     .filter(({ id }) => !layers.some((layer) => layer.id === id))
     .forEach(({ id }) => map.removeLayer(id));
   for (const { beforeId, ...layer } of layers) {
+    assertNoNullValue(layer);
     const previousLayer = previousLayers.find(({ id }) => id === layer.id);
     if (previousLayer) {
       updateLayer(map, layer, previousLayer);

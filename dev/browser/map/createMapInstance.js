@@ -4,24 +4,6 @@ import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../../../src/map/mapZoomLimits';
 
 const LONG_PRESS_MS = 500;
 
-const isDeviceUrl = (url) => url.startsWith(`${window.location.origin}/_device/`);
-
-// maplibre-gl draws missing glyphs with a system font; a phone leaves the whole tile blank.
-async function assertGlyphFileExists(url) {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`Glyph file ${url} is missing.`);
-}
-
-function transformRequest(network, url, resourceType) {
-  if (isDeviceUrl(url)) {
-    if (resourceType === 'Glyphs') assertGlyphFileExists(url);
-    return { url };
-  }
-  return network.getIsConnected()
-    ? { url, cache: 'no-store' }
-    : { url: `${window.location.origin}/_offline` };
-}
-
 function readViewport(map, event) {
   return {
     center: map.getCenter().toArray(),
@@ -66,10 +48,11 @@ function reportMapError(event, getProps) {
 
 /** Creates a north-up maplibre-gl map that reports to the `MapView` callbacks of `getProps()`. */
 export function createMapInstance(container, getProps) {
-  const { mapStyle, initialCamera, network } = getProps();
+  const { mapStyle, initialCamera, transformRequest } = getProps();
   const map = new MapLibreMap({
     container,
-    style: mapStyle,
+    // Software WebGL in the tests is slow, so transitions are off.
+    style: { ...mapStyle, transition: { duration: 0 } },
     ...initialCamera,
     minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
@@ -77,7 +60,7 @@ export function createMapInstance(container, getProps) {
     dragRotate: false,
     attributionControl: false,
     fadeDuration: 0,
-    transformRequest: (url, resourceType) => transformRequest(network, url, resourceType),
+    transformRequest,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();

@@ -18,8 +18,9 @@ function PreviewShell() {
   const frameRef = useRef(null);
   const getPreview = () => frameRef.current.contentWindow.preview;
 
-  function restartApp() {
-    const { network, location } = getPreview();
+  async function restartApp() {
+    const { network, location, saveStorage } = getPreview();
+    await saveStorage();
     frameRef.current.contentWindow.location.replace(
       formatAppUrl({ isConnected: network.getIsConnected(), location: location.state }),
     );

@@ -14,14 +14,21 @@ function queryRows(database, sql, parameters, maxRowCount) {
   }
 }
 
-function exportCommittedRows(database) {
+// `export` refuses while a write transaction is open.
+function exportUnlessLocked(database) {
   try {
     return database.export();
-  } catch {
-    // `export` refuses while a transaction is open. A killed process loses that transaction.
-    database.exec('ROLLBACK');
-    return database.export();
+  } catch (error) {
+    if (error.message.includes('busy or locked')) return null;
+    throw error;
   }
+}
+
+function exportCommittedRows(database) {
+  const bytes = exportUnlessLocked(database);
+  if (bytes) return bytes;
+  database.exec('ROLLBACK');
+  return database.export();
 }
 
 function createConnection(database, name) {
@@ -55,22 +62,35 @@ function createConnection(database, name) {
 
 /**
  * The `sqlite` service on sql.js, which is SQLite compiled to WebAssembly.
- * `databaseFiles` maps a database name to the bytes of its file; `exportFiles()` returns such a
- * map of what has been committed.
+ * `databaseFiles` maps a database name to the bytes of its file. `exportFiles()` returns such a map
+ * of what a killed process would leave. `saveChanges()` updates `databaseFiles` without disturbing
+ * the app: it skips a database that has an open transaction.
  */
-export function createMemorySqlite(databaseFiles = new Map()) {
+export function createMemorySqlite(databaseFiles = new Map(), sqlJsOptions = {}) {
   const databases = new Map();
+  const savedChangeCounts = new WeakMap();
+
+  function saveDatabase(database, name) {
+    const { changeCount } = queryRows(database, 'SELECT total_changes() AS changeCount', [], 1)[0];
+    if (savedChangeCounts.get(database) === changeCount) return;
+    const bytes = exportUnlessLocked(database);
+    if (!bytes) return;
+    databaseFiles.set(name, bytes);
+    savedChangeCounts.set(database, changeCount);
+  }
+
   return {
     async openDatabase(name) {
-      sqlJsPromise ??= initSqlJs();
+      sqlJsPromise ??= initSqlJs(sqlJsOptions);
       const { Database } = await sqlJsPromise;
-      if (!databases.has(name)) databases.set(name, new Database(databaseFiles.get(name)));
+      if (!databases.has(name)) databases.set(name, new Database(databaseFiles.get(name)?.slice()));
       return createConnection(databases.get(name), name);
     },
     async deleteDatabase(name) {
       databases.delete(name);
       databaseFiles.delete(name);
     },
+    saveChanges: () => databases.forEach(saveDatabase),
     exportFiles: () =>
       new Map([
         ...databaseFiles,

@@ -1,5 +1,3 @@
-import { Buffer } from 'node:buffer';
-
 const DEFAULT_CAPACITY_BYTES = 16e9;
 
 function listChildren(entries, directoryPath) {
@@ -35,21 +33,24 @@ export function createMemoryFiles(rootName, entries = new Map()) {
     return entries.get(path).bytes;
   }
 
+  const getStoredText = (path) => new TextDecoder().decode(getStoredBytes(path));
+  const writeText = (path, text) => writeBytes(path, new TextEncoder().encode(text));
+
   async function writeBytes(path, bytes) {
     if (bytes.length > freeByteCount) {
       const message = `Writing ${bytes.length} bytes to "${path}" failed: ${freeByteCount} are free.`;
       throw Object.assign(new Error(message), { code: 'DISK_FULL' });
     }
     freeByteCount += (entries.get(path)?.bytes.length ?? 0) - bytes.length;
-    entries.set(path, { bytes: Buffer.from(bytes), modifiedAt: Date.now() });
+    entries.set(path, { bytes: new Uint8Array(bytes), modifiedAt: Date.now() });
   }
 
   return {
     getUri: (path) => rootUri + path,
     exists: async (path) => entries.has(path) || findPathsUnder(path).length > 0,
-    readText: async (path) => getStoredBytes(path).toString(),
+    readText: async (path) => getStoredText(path),
     readBytes: async (path) => new Uint8Array(getStoredBytes(path)),
-    writeText: (path, text) => writeBytes(path, Buffer.from(text)),
+    writeText,
     writeBytes,
     async remove(path) {
       for (const key of entries.has(path) ? [path] : findPathsUnder(path)) {
@@ -60,10 +61,10 @@ export function createMemoryFiles(rootName, entries = new Map()) {
     list: async (path) => listChildren(entries, path),
     listNames: async (path) => listChildren(entries, path).map((child) => child.name),
     getFreeBytes: async () => freeByteCount,
-    copyAsset: (assetModule, path) => writeBytes(path, Buffer.from(JSON.stringify(assetModule))),
+    copyAsset: (assetModule, path) => writeText(path, JSON.stringify(assetModule)),
 
     entries,
-    readUriText: (uri) => getStoredBytes(uri.slice(rootUri.length)).toString(),
+    readUriText: (uri) => getStoredText(uri.slice(rootUri.length)),
     setFreeBytes(byteCount) {
       freeByteCount = byteCount;
     },
