@@ -1,4 +1,4 @@
-import { createMemorySqlite } from '../../dev/testing/createMemorySqlite';
+import { createMemorySqlite } from '../../dev/standIns/createMemorySqlite';
 import { openMigratedDatabase } from './openMigratedDatabase';
 
 const CREATE_TABLE = 'CREATE TABLE items (name TEXT)';

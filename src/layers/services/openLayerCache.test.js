@@ -1,5 +1,5 @@
 import { createFakeFileStore } from '../../../dev/testing/createFakeFileStore';
-import { createMemorySqlite } from '../../../dev/testing/createMemorySqlite';
+import { createMemorySqlite } from '../../../dev/standIns/createMemorySqlite';
 import { createTestLayerData } from '../../../dev/testing/createTestLayerData';
 import { createTestServices, restartTestServices } from '../../../dev/testing/createTestServices';
 import { publishPartitionedAccess, WEST_BBOX } from '../../../dev/testing/publishPartitionedAccess';
