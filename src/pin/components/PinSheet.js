@@ -12,8 +12,11 @@ import SavePlaceButton from '../../waypoints/components/SavePlaceButton';
 
 export default function PinSheet() {
   const { store, removePin } = useApp().pin;
-  const { coordinates, title } = useStore(store, (state) => state.pin);
+  const pin = useStore(store, (state) => state.pin);
   const currentCoordinates = useCurrentCoordinates();
+  if (!pin) return null;
+
+  const { coordinates, title } = pin;
   return (
     <Sheet
       title={title ?? 'Dropped pin'}
