@@ -32,6 +32,7 @@ const NODE_DIRECTORIES = [
   'tools',
   'src/database',
   'src/geo',
+  'src/news/services',
   'src/layers/services',
 ];
 

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../app/yieldToEventLoop';
 import { fetchResource } from '../network/fetchResource';
 import { InvalidFileError } from './InvalidFileError';
 
@@ -25,8 +26,11 @@ export function createFileStoreClient({ fetch, config }) {
       maxByteCount,
       signal,
     });
+    const text = new TextDecoder().decode(bytes);
+    // Decoding and parsing a megabyte each take tens of milliseconds on Hermes.
+    await yieldToEventLoop();
     try {
-      return JSON.parse(new TextDecoder().decode(bytes));
+      return JSON.parse(text);
     } catch (error) {
       throw new InvalidFileError(`${url} is not JSON: ${error.message}`);
     }

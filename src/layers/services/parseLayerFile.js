@@ -60,7 +60,7 @@ function isId(value) {
  * Validates a layer file and yields its rows as JSON arrays, one short batch at a time.
  * Throws an `InvalidFileError` at the first malformed feature.
  */
-export function* generateRowBatches(content, file) {
+function* generateRowBatches(content, file) {
   if (content?.type !== 'FeatureCollection' || !Array.isArray(content.features)) {
     throw new InvalidFileError(`${file.url} is not a GeoJSON FeatureCollection.`);
   }
@@ -83,6 +83,7 @@ export function* generateRowBatches(content, file) {
 /** Returns every batch of `generateRowBatches`, letting touches and frames run between them. */
 export async function parseLayerFile(content, file) {
   const batches = [];
+  await yieldToEventLoop();
   for (const batch of generateRowBatches(content, file)) {
     batches.push(batch);
     await yieldToEventLoop();

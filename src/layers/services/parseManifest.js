@@ -23,7 +23,7 @@ const layerSchema = z.object({
   partitionIndexUrl: textSchema.nullish(),
   coverage: z.array(bboxSchema).nullish(),
   byteCount: ignoreInvalid(byteCountSchema),
-  dataDate: ignoreInvalid(textSchema.refine((text) => !Number.isNaN(Date.parse(text)))),
+  dataDate: ignoreInvalid(z.union([z.iso.date(), z.iso.datetime({ offset: true })])),
   bbox: ignoreInvalid(bboxSchema),
   name: ignoreInvalid(textSchema),
   sourceBody: ignoreInvalid(textSchema),
