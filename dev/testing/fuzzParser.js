@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const FUZZ_OPTIONS = { seed: 20270110, numRuns: 300 };
 

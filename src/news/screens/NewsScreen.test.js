@@ -15,9 +15,15 @@ function createItem(id, kind, ageDays = 0, fields = {}) {
   return { id, kind, title: id, body: 'Body', publishedAt, ...fields };
 }
 
+/** Runs `refresh` and then the list's deferred render, which is on a timer. */
+async function runRefresh(refresh) {
+  await act(() => Promise.all([refresh(), jest.runAllTimersAsync()]));
+  await act(() => jest.runAllTimersAsync());
+}
+
 async function publishNews(content) {
   fileStore.files.set('news.json', Array.isArray(content) ? { items: content } : content);
-  await act(() => app.news.refreshNews());
+  await runRefresh(app.news.refreshNews);
 }
 
 const listTitles = () =>
@@ -27,6 +33,7 @@ const listTitles = () =>
     .map((heading) => heading.props.children);
 
 beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   fileStore = createFakeFileStore();
   const services = createTestServices({ fetch: fileStore.fetch });
   ({ app } = await renderWithApp(<NewsScreen />, { services }));
@@ -90,7 +97,7 @@ test('shows an item of an unknown kind', async () => {
 test('fetches on pull to refresh', async () => {
   fileStore.files.set('news.json', { items: [createItem('pulled', 'layer')] });
 
-  await act(() => screen.getByTestId('news-list').props.refreshControl.props.onRefresh());
+  await runRefresh(screen.getByTestId('news-list').props.refreshControl.props.onRefresh);
 
   expect(listTitles()).toEqual(['pulled']);
 });

@@ -54,7 +54,7 @@ export default function PhotoCacheRow() {
         <ConfirmDialog
           title="Clear photo cache?"
           message="Photos you’ve viewed are removed, and need a connection to show again. Your regions, routes and saved places stay."
-          confirmLabel="Clear"
+          confirmLabel="Clear photos"
           onConfirm={clearCache}
           onClose={() => setIsConfirming(false)}
         />

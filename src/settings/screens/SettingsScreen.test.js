@@ -47,7 +47,7 @@ describe('the photo cache', () => {
   });
 
   test('is emptied after a confirmation', async () => {
-    await pressButton('Clear');
+    await pressButton('Clear photos');
 
     expect(screen.getByText('Empty')).toBeOnTheScreen();
   });

@@ -1,0 +1,22 @@
+import { expect, test } from '../support/fixtures';
+
+const openNews = (page) => page.getByRole('tab', { name: 'News' }).click();
+
+test('news', async ({ page, phone, captureScreen }) => {
+  await phone.open();
+  await openNews(page);
+  await captureScreen('news');
+  await phone.goOffline();
+  await captureScreen('news-offline');
+});
+
+test('news without items', async ({ page, phone, servers, captureScreen }) => {
+  servers.fileStore.setFile('news.json', null);
+  await phone.open();
+  await openNews(page);
+  await captureScreen('news-failed');
+  servers.fileStore.setFile('news.json', { items: [] });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('data updates will appear here')).toBeVisible();
+  await captureScreen('news-empty');
+});
