@@ -1,7 +1,9 @@
 import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
-import { EMPTY_COLLECTION, getSourceKey } from '../services/createSourceWriter';
+import { getSourceKey } from '../services/createSourceWriter';
+
+const EMPTY_COLLECTION = { type: 'FeatureCollection', features: [] };
 
 /** Returns the `data` (a file URI or a collection) and `visibility` of one map source of a layer. */
 export function useLayerSource(layerId, geometryType) {

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { serializeIds } from './cacheStatements';
 import { queryCollectionText, queryRowIdsJson, WORLD_BBOX } from './featureQueries';
 import { listReadableVersions } from './layerVersions';
 import { accessStoredFiles } from './openLayerCache';
 import { listLevelFiles, selectViewFiles } from './selectLayerFiles';
 import { GEOMETRY_TYPES } from './validateGeometry';
 
-export const SOURCE_DIRECTORY = 'layer-sources';
-export const EMPTY_COLLECTION = { type: 'FeatureCollection', features: [] };
+const SOURCE_DIRECTORY = 'layer-sources';
 const NO_ROW_IDS = '[]';
 
 export const getSourceKey = (layerId, geometryType) => `${layerId}-${geometryType}`;
@@ -25,23 +25,33 @@ function createFilter(contents, layerId, geometryType, view) {
 
 /**
  * Writes the features of a view to GeoJSON files, which the map parses off the JavaScript thread.
- * `store` maps each source key to its current data.
+ * `store` maps each source key to its current data, unless the source is empty.
  */
 export function createSourceWriter({ cache, files }) {
   const store = createStore(() => ({}));
-  const signatures = new Map();
+  const drawnKeys = new Map();
   const pathsBySourceKey = new Map();
   let fileCount = 0;
 
-  /** Returns `{ signature, text }`, or `null` when the source already holds the same rows. */
-  function queryChangedText(layerId, geometryType, view) {
+  /**
+   * Returns the `{ filterKey, rowsKey }` of a source for `view`, with its `text` only when the rows
+   * differ from those drawn. An unchanged filter costs no query.
+   */
+  function querySource(layerId, geometryType, view) {
     return cache.runTask(async (database, contents) => {
+      const drawn = drawnKeys.get(getSourceKey(layerId, geometryType)) ?? { rowsKey: null };
       const filter = createFilter(contents, layerId, geometryType, view);
       filter.files = await accessStoredFiles(database, contents, filter.files);
+      const filterKey = `${contents.generation}${serializeIds(filter.files)}${filter.bbox}`;
+      if (filterKey === drawn.filterKey) return drawn;
       const rowIds = filter.files.length > 0 ? await queryRowIdsJson(database, filter) : NO_ROW_IDS;
-      const signature = rowIds === NO_ROW_IDS ? undefined : `${contents.generation}${rowIds}`;
-      if (signature === signatures.get(getSourceKey(layerId, geometryType))) return null;
-      return { signature, text: signature && (await queryCollectionText(database, filter)) };
+      const rowsKey = rowIds === NO_ROW_IDS ? null : `${contents.generation}${rowIds}`;
+      const hasNewRows = rowsKey !== null && rowsKey !== drawn.rowsKey;
+      return {
+        filterKey,
+        rowsKey,
+        text: hasNewRows && (await queryCollectionText(database, filter)),
+      };
     });
   }
 
@@ -68,11 +78,10 @@ export function createSourceWriter({ cache, files }) {
     if (fileCount === 0) await files.remove(SOURCE_DIRECTORY);
     for (const geometryType of GEOMETRY_TYPES) {
       const sourceKey = getSourceKey(layerId, geometryType);
-      const change = await queryChangedText(layerId, geometryType, view);
-      if (!change) continue;
-      const data = change.text ? await writeSourceFile(sourceKey, change.text) : EMPTY_COLLECTION;
-      signatures.set(sourceKey, change.signature);
-      store.setState({ [sourceKey]: data });
+      const { text, ...keys } = await querySource(layerId, geometryType, view);
+      if (text) store.setState({ [sourceKey]: await writeSourceFile(sourceKey, text) });
+      else if (!keys.rowsKey && store.getState()[sourceKey]) store.setState({ [sourceKey]: null });
+      drawnKeys.set(sourceKey, keys);
     }
   }
 
