@@ -6,6 +6,8 @@ import { createRegionEngine } from './services/createRegionEngine';
 import { isUsable } from './services/regionStates';
 import { getMaxTileZoom } from './services/regionTiles';
 
+const VERIFICATION_DELAY_MS = 2000;
+
 const preferencesSchema = z.object({ areOutlinesVisible: z.boolean().catch(false) });
 
 /** A region with missing files would leave holes, so it is drawn only when nothing else can be. */
@@ -53,6 +55,16 @@ export async function createRegionsModule(app) {
       publishStoredAreas();
       applyDownloadConditions();
     });
+    // The layer cache rebuilds itself when it is corrupt, which drops every region's data.
+    let verificationTimer;
+    const unsubscribeFromLayers = app.layers.store.subscribe((state, previousState) => {
+      if (state.dataRevision === previousState.dataRevision) return;
+      clearTimeout(verificationTimer);
+      verificationTimer = setTimeout(
+        () => engine.verifyLayerData().catch(warnUnlessStopped),
+        VERIFICATION_DELAY_MS,
+      );
+    });
     engine.purgeDeletedRegions().catch(warnUnlessStopped);
     engine.verifyRegions(controller.signal).catch(warnUnlessStopped);
     applyDownloadConditions();
@@ -61,6 +73,8 @@ export async function createRegionsModule(app) {
       controller.abort();
       appStateSubscription.remove();
       unsubscribeFromConnectivity();
+      unsubscribeFromLayers();
+      clearTimeout(verificationTimer);
       engine.setDownloadsEnabled(false);
     };
   }

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,6 @@ import IconButton from '../../ui/IconButton';
 import ProgressBar from '../../ui/ProgressBar';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
-import { useAsyncValue } from '../hooks/useAsyncValue';
 import { describeRegion } from '../services/describeRegion';
 import { estimateUpdateByteCount } from '../services/estimateRegion';
 import { isPending, isStale } from '../services/regionStates';
@@ -21,12 +20,7 @@ import RegionThumbnail from './RegionThumbnail';
 
 function UpdateButton({ region, onPress }) {
   const { layers } = useApp();
-  const manifestLayers = useStore(layers.store, (state) => state.layers);
-  const loadByteCount = useCallback(
-    () => (isStale(region, manifestLayers) ? estimateUpdateByteCount(layers, region) : null),
-    [layers, manifestLayers, region],
-  );
-  const byteCount = useAsyncValue(loadByteCount);
+  const byteCount = useStore(layers.store, () => estimateUpdateByteCount(layers, region));
   const label = byteCount ? `Update · ${formatByteCount(byteCount)}` : 'Update';
   return (
     <Button

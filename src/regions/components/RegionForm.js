@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useApp } from '../../app/useApp';
 import { formatByteCount, formatCount, formatNumber } from '../../format/formatQuantity';
-import { MAX_NAME_LENGTH, truncateText } from '../../format/userText';
+import { truncateText } from '../../format/userText';
+import { MAX_NAME_LENGTH } from '../../format/validateName';
 import { getBboxCenter } from '../../geo/bbox';
 import { useIsOnline } from '../../network/useIsOnline';
 import Button from '../../ui/Button';

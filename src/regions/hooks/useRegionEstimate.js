@@ -13,7 +13,7 @@ export function useRegionEstimate(settings, delayMs) {
   const { bbox } = settings;
   const loadSizes = useCallback(
     async () => ({
-      layerByteCount: (await layers.estimateRegionData(bbox)).byteCount,
+      layerByteCount: layers.estimateRegionData(bbox).byteCount,
       availableByteCount: await regions.getAvailableByteCount(),
     }),
     [layers, regions, bbox],

@@ -18,9 +18,11 @@ function findNextRegion(regions) {
   );
 }
 
-function getUnexpectedFailureReason(error) {
+function classifyFailure(error) {
+  if (error instanceof DownloadError) return error.reason;
+  if (isDiskFull(error)) return 'diskFull';
   console.warn(`A region download failed: ${error.message}`);
-  return isDiskFull(error) ? 'diskFull' : 'storage';
+  return 'storage';
 }
 
 /**
@@ -34,9 +36,7 @@ export function createDownloadQueue(app, repository) {
   let activeJob = null;
 
   async function markFailed(regionId, error) {
-    const failureReason =
-      error instanceof DownloadError ? error.reason : getUnexpectedFailureReason(error);
-    const changes = { state: 'failed', failureReason };
+    const changes = { state: 'failed', failureReason: classifyFailure(error) };
     // A full disk can also reject this write. The row then stays pending for the next launch.
     await repository
       .updateRegion(regionId, changes)

@@ -20,7 +20,7 @@ export function createRegionCommands(app, repository, queue) {
   /** Queues a region and returns `{ regionId }`, or returns `{ refusal }` (see `findRefusal`). */
   async function addRegion(input) {
     const settings = regionSettingsSchema.parse(input);
-    const layerData = await app.layers.estimateRegionData(settings.bbox);
+    const layerData = app.layers.estimateRegionData(settings.bbox);
     const estimate = estimateRegion(settings, layerData.byteCount);
     const refusal = findRefusal(estimate, await getAvailableByteCount());
     if (refusal) return { refusal };

@@ -13,17 +13,17 @@ export async function createRegionEngine(app) {
 
   async function hasAllFiles(region, signal) {
     return (
+      app.layers.hasRegionData(region.id) &&
       (await app.basemaps.hasTilesetAssets(region.tilesetId)) &&
-      (await app.layers.hasRegionData(region.id)) &&
       hasAllTiles(files, region, signal)
     );
   }
 
-  /** Flags each usable region that has lost a file, and queues its repair. */
-  async function verifyRegions(signal) {
+  /** Flags each usable region that fails `isIntact`, and queues its repair. */
+  async function repairRegions(isIntact) {
     for (const region of repository.listRegions().filter(isUsable)) {
-      if (await hasAllFiles(region, signal)) continue;
-      // A download that completed during the check has stored whatever was missing.
+      if (await isIntact(region)) continue;
+      // The region can have been deleted, or downloaded again, during the check.
       if (repository.findRegion(region.id)?.completedAt !== region.completedAt) continue;
       await repository.updateRegion(region.id, { hasMissingFiles: true });
       await commands.queueRegion(region.id);
@@ -37,7 +37,7 @@ export async function createRegionEngine(app) {
       .filter((region) => !region.completedAt)
       .reduce((sum, region) => sum + region.byteCount * repository.getProgress(region.id), 0);
     const storedByteCount =
-      (await repository.getTileByteCount()) + (await app.layers.getRegionDataByteCount());
+      (await repository.getTileByteCount()) + app.layers.getRegionDataByteCount();
     return {
       usedByteCount: storedByteCount + unfinishedByteCount,
       freeByteCount: await files.getFreeBytes(),
@@ -51,7 +51,8 @@ export async function createRegionEngine(app) {
     queueStore: queue.store,
     readThumbnail: repository.readThumbnail,
     setDownloadsEnabled: queue.setEnabled,
-    verifyRegions,
+    verifyRegions: (signal) => repairRegions((region) => hasAllFiles(region, signal)),
+    verifyLayerData: () => repairRegions((region) => app.layers.hasRegionData(region.id)),
     measureStorage,
   };
 }

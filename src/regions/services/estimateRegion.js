@@ -29,8 +29,8 @@ export function findRefusal({ tileCount, byteCount }, availableByteCount) {
 }
 
 /** Returns the most that an update fetches: changed layer files, and tiles once any is too old. */
-export async function estimateUpdateByteCount(layers, region) {
-  const { missingByteCount } = await layers.estimateRegionData(region.bbox);
+export function estimateUpdateByteCount(layers, region) {
+  const { missingByteCount } = layers.estimateRegionData(region.bbox);
   const hasOldTiles = Date.now() - Date.parse(region.oldestTileAt) > MAX_TILE_AGE_MS;
   const maxTileByteCount = Math.min(region.byteCount, countTiles(region) * TILE_BYTE_COUNT);
   return missingByteCount + (hasOldTiles ? maxTileByteCount : 0);
