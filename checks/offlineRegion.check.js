@@ -11,14 +11,15 @@ test(
   'a Ruahine region looks the same offline as online',
   async () => {
     const provider = await startProvider();
-    const { JEST_WORKER_ID, ...inheritedEnvironment } = process.env;
     const playwright = spawn(
       process.execPath,
       [require.resolve('@playwright/test/cli'), 'test', '--config', CONFIG_PATH],
       {
         stdio: 'inherit',
         env: {
-          ...inheritedEnvironment,
+          ...process.env,
+          // Playwright refuses to start inside what it takes for a Jest worker.
+          JEST_WORKER_ID: undefined,
           NODE_ENV: 'production',
           STORE_DIRECTORY,
           PROVIDER_URL: provider.mapProviderUrl,

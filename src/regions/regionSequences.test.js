@@ -1,6 +1,6 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createRegionFixture,
