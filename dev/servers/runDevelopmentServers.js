@@ -26,6 +26,8 @@ function createAppEnvironment(config, options) {
     EXPO_PUBLIC_FILE_STORE_URL: config.fileStoreUrl,
     EXPO_PUBLIC_MAP_PROVIDER_URL: options['provider-url'] ?? config.mapProviderUrl,
     EXPO_PUBLIC_MAP_PROVIDER_KEY: options['provider-key'] ?? config.mapProviderKey,
+    // Tells the dev entries not to open on the sample district.
+    EXPO_PUBLIC_HAS_CUSTOM_STORE: String(Boolean(options['store-directory'])),
   };
 }
 
