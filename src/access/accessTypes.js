@@ -14,7 +14,7 @@ export const ACCESS_TYPES = [
     outline: '#0A6B3D',
     isDashed: false,
     hasConditions: false,
-    summary: 'Public land run by the Department of Conservation (DOC).',
+    summary: 'Run by the Department of Conservation (DOC).',
     helpArticleId: 'conservation-land',
     uses: {
       walking: { level: 'usual', text: 'Generally open' },

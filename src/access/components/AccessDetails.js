@@ -22,7 +22,9 @@ export default function AccessDetails({ feature, children }) {
         <View style={styles.typeRow}>
           <AccessSwatch accessType={accessType.id} />
           <Text weight="semibold">{accessType.label}</Text>
-          {accessType.hasConditions && <Tag tone="warning" icon="alert" label="Conditions apply" />}
+          {accessType.hasConditions && (
+            <Tag tone="warning" icon="alert-circle-outline" label="Conditions apply" />
+          )}
         </View>
         <Text variant="secondary">{accessType.summary}</Text>
       </View>
@@ -30,7 +32,7 @@ export default function AccessDetails({ feature, children }) {
       {children}
       <View>
         <Text variant="secondary">
-          {dataDate && `Data from ${formatDate(dataDate)}. `}
+          {dataDate ? `Data from ${formatDate(dataDate)}. ` : 'This data has no date. '}
           This is general guidance: signs and the land’s manager come first.
         </Text>
         <HelpLink articleId={accessType.helpArticleId} label={`More about ${accessType.phrase}`} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from '../../ui/Icon';
 import Text from '../../ui/Text';
@@ -12,15 +12,21 @@ const ACTIVITIES = [
   { id: 'firearms', label: 'Firearms', icon: 'mci:target' },
 ];
 
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
 const LEVEL_COLORS = { usual: 'success', check: 'warning', restricted: 'danger' };
 
 /** What an access type usually means for each activity. `uses` is from `ACCESS_TYPES`. */
 export default function AccessUses({ uses }) {
   const colors = useColors();
+  const flexBasis = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {ACTIVITIES.map(({ id, label, icon }) => (
-        <View key={id} accessible style={[styles.use, { backgroundColor: colors.inset }]}>
+        <View
+          key={id}
+          accessible
+          style={[styles.use, { flexBasis, backgroundColor: colors.inset }]}
+        >
           <View style={styles.heading}>
             <Icon name={icon} size={18} color={LEVEL_COLORS[uses[id].level]} />
             <Text variant="secondary" weight="semibold" color="text">
@@ -36,6 +42,6 @@ export default function AccessUses({ uses }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  use: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: 10, borderRadius: RADII.button },
+  use: { flexGrow: 1, gap: 2, padding: 10, borderRadius: RADII.button },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });
