@@ -13,8 +13,6 @@ setMaxListeners(64);
 const FILE_STORE_URL = 'https://files.test';
 const WAIT_TIMEOUT_MS = 20000;
 
-export const TILE_URL_PATTERN = /\/(\d+\/\d+\/\d+\.\w+)\?/;
-
 const COMMON_SETTINGS = { minZoom: 8, maxZoom: 10, basemapId: 'default' };
 
 /** Two regions that share their low-zoom tiles and one partition, and have others of their own. */
@@ -51,7 +49,7 @@ function createTestStore() {
  * the services of each launch. `fixture.app` is the current launch.
  */
 export async function createRegionFixture(options) {
-  const { mapProviderUrl, prepareServices } = options;
+  const { mapProviderUrl, mapProviderKey = 'test-key', prepareServices } = options;
   const { fetchFromProvider = createTestServices().sendRequest } = options;
   const fileStore = createTestStore();
   let stopFunctions = [];
@@ -88,7 +86,7 @@ export async function createRegionFixture(options) {
 
   await launchApp(
     createTestServices({
-      config: { fileStoreUrl: FILE_STORE_URL, mapProviderUrl },
+      config: { fileStoreUrl: FILE_STORE_URL, mapProviderUrl, mapProviderKey },
       fetch: (url, init) =>
         url.startsWith(FILE_STORE_URL) ? fileStore.fetch(url, init) : fetchFromProvider(url, init),
     }),

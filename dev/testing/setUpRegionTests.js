@@ -1,5 +1,7 @@
 import { startStandInServers } from '../servers/startStandInServers';
-import { createRegionFixture, TILE_URL_PATTERN } from './createRegionFixture';
+import { createRegionFixture } from './createRegionFixture';
+
+const ANY_TILE_NAME = String.raw`\d+/\d+/\d+\.\w+`;
 
 /**
  * Gives each test of the calling file a new region fixture, on one `fakeMapSource` server.
@@ -8,15 +10,23 @@ import { createRegionFixture, TILE_URL_PATTERN } from './createRegionFixture';
 export function setUpRegionTests() {
   let servers;
   let fixture;
+  let testCount = 0;
+
+  // Each test has its own key, so a late request of the previous test matches no pattern.
+  const getProviderKey = () => `key-${testCount}`;
+  const createTilePattern = (tileName) => new RegExp(`/(${tileName})\\?api=${getProviderKey()}$`);
+
   const context = {
     get app() {
       return fixture.app;
     },
-    setTileFault: (fault) => servers.mapSource.setFault({ urlPattern: TILE_URL_PATTERN, ...fault }),
+    /** Applies `fault` to the tile `tileName`, such as "1/1/1.pbf", or else to every tile. */
+    setTileFault: (fault, tileName = ANY_TILE_NAME) =>
+      servers.mapSource.setFault({ ...fault, urlPattern: createTilePattern(tileName) }),
     /** Returns the stored path of each vector tile that has been requested. */
     listRequestedTilePaths: () =>
       servers.mapSource.requests
-        .map(({ url }) => url.match(TILE_URL_PATTERN))
+        .map(({ url }) => url.match(createTilePattern(ANY_TILE_NAME)))
         .filter(Boolean)
         .map(([, tileName]) => `tiles/vector/${tileName}`),
   };
@@ -25,8 +35,9 @@ export function setUpRegionTests() {
     servers = await startStandInServers();
   }, 120000);
   beforeEach(async () => {
+    testCount += 1;
     servers.reset();
-    fixture = await createRegionFixture({ mapProviderUrl: servers.config.mapProviderUrl });
+    fixture = await createRegionFixture({ ...servers.config, mapProviderKey: getProviderKey() });
     const { app, ...members } = fixture;
     Object.assign(context, members, { mapSource: servers.mapSource });
   });

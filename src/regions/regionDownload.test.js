@@ -36,6 +36,8 @@ async function startStalledDownload() {
   return regionId;
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('a download', () => {
   test.each(['default', 'imagery'])('stores every %s tile', async (basemapId) => {
     const region = await fixture.downloadRegion({
@@ -125,12 +127,11 @@ describe('an interrupted download', () => {
 });
 
 describe('a provider fault', () => {
-  const ONE_TILE_PATTERN = /\/1\/1\/1\.pbf/;
-  const ONE_TILE_PATH = 'tiles/vector/1/1/1.pbf';
+  const ONE_TILE_NAME = '1/1/1.pbf';
+  const ONE_TILE_PATH = `tiles/vector/${ONE_TILE_NAME}`;
   const countRequestsForTile = () =>
     fixture.listRequestedTilePaths().filter((path) => path === ONE_TILE_PATH).length;
-  const setOneTileFault = (fault) =>
-    fixture.setTileFault({ urlPattern: ONE_TILE_PATTERN, ...fault });
+  const setOneTileFault = (fault) => fixture.setTileFault(fault, ONE_TILE_NAME);
 
   test('is survived when the third retry succeeds', async () => {
     setOneTileFault({ type: 'drop', count: 3 });
@@ -180,7 +181,6 @@ describe('a provider fault', () => {
 
     jest.advanceTimersByTime(15000);
     await fixture.waitForQueue();
-    jest.useRealTimers();
 
     expect(fixture.getRegion(regionId).state).toBe('complete');
   });

@@ -7,12 +7,17 @@ import { containsBbox } from '../../geo/bbox';
 import Card from '../../ui/Card';
 import ListRow from '../../ui/ListRow';
 import { useRegionEstimate } from '../hooks/useRegionEstimate';
+import { MAX_REGION_ZOOM } from '../services/regionSchema';
 import { isUsable } from '../services/regionStates';
 import LocatorMap from './LocatorMap';
 
 /** A region of the publisher's catalogue, with its size on `basemapId`. */
 function CatalogueRow({ entry, basemapId, onPress }) {
-  const { byteCount } = useRegionEstimate({ ...entry, basemapId });
+  const { byteCount } = useRegionEstimate({
+    bbox: entry.bbox,
+    maxZoom: Math.min(entry.maxZoom, MAX_REGION_ZOOM),
+    basemapId,
+  });
   const isDownloaded = useStore(useApp().regions.store, ({ regions }) =>
     regions.some((region) => isUsable(region) && containsBbox(region.bbox, entry.bbox)),
   );

@@ -10,6 +10,7 @@ import RegionForm from '../components/RegionForm';
 import SelectionRectangle from '../components/SelectionRectangle';
 import { useDefaultBasemapId } from '../hooks/useDefaultBasemapId';
 import { DEFAULT_MAX_ZOOM, DEFAULT_MIN_ZOOM, listDetailLevels } from '../services/detailLevels';
+import { MAX_REGION_ZOOM } from '../services/regionSchema';
 import {
   createDefaultSelection,
   fitSelection,
@@ -22,7 +23,8 @@ const FORM_HEIGHT = 288;
 function AreaEditor({ preset, size }) {
   const { map } = useApp();
   const navigation = useNavigation();
-  const { minZoom = DEFAULT_MIN_ZOOM, maxZoom: presetMaxZoom = DEFAULT_MAX_ZOOM } = preset;
+  const minZoom = preset.minZoom ?? DEFAULT_MIN_ZOOM;
+  const presetMaxZoom = Math.min(preset.maxZoom ?? DEFAULT_MAX_ZOOM, MAX_REGION_ZOOM);
   const [initialSelection] = useState(() =>
     preset.bbox
       ? fitSelection(preset.bbox, size)

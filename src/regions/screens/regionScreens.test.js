@@ -113,6 +113,12 @@ describe('the area screen', () => {
     expect(await screen.findByText(/Not enough space\. Free up 1\d\d MB/)).toBeOnTheScreen();
   });
 
+  test('limits a catalogue region to zoom 16', async () => {
+    await renderAreaScreen({ bbox: WEST_REGION.bbox, minZoom: 8, maxZoom: 18 });
+
+    expect(screen.getByText(/Zoom 8–16$/)).toBeOnTheScreen();
+  });
+
   test('suggests the name of the nearest place', async () => {
     jest.spyOn(fixture.app.search, 'findNearestName').mockResolvedValue('Maungahuka');
 

@@ -103,7 +103,10 @@ export async function createRegionRepository(database) {
       return (await database.getAll('SELECT * FROM regions WHERE is_deleted = 1')).map(parseRow);
     },
 
-    removeRow: (id) => database.run('DELETE FROM regions WHERE id = ?', [id]),
+    async removeRow(id) {
+      await database.run('DELETE FROM regions WHERE id = ?', [id]);
+      progressStore.setState({ [id]: undefined });
+    },
 
     saveThumbnail: (id, shapes) =>
       database.run('INSERT OR REPLACE INTO region_thumbnails (region_id, shapes) VALUES (?, ?)', [
