@@ -14,7 +14,8 @@ let projectDirectory;
 const readOutput = (filePath) => readFileSync(path.join(projectDirectory, filePath), 'utf8');
 
 function listElements(xmlText, tagName) {
-  return [...new DOMParser().parseFromString(xmlText, 'text/xml').getElementsByTagName(tagName)];
+  const document = new DOMParser().parseFromString(xmlText, 'text/xml');
+  return Array.from(document.getElementsByTagName(tagName));
 }
 
 function readLibraryManifests() {

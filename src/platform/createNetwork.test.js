@@ -1,17 +1,16 @@
 import { NativeModules } from 'react-native';
 
-const nativeModule = { configure() {}, addListener() {}, removeListeners() {} };
+import { createNetwork } from './createNetwork';
 
-/** Subscribes to a fresh NetInfo whose native module reports `state`; resolves to the first value. */
-function readFirstValue(state) {
-  NativeModules.RNCNetInfo = Object.assign(nativeModule, { getCurrentState: async () => state });
-  const { createNetwork } = require('./createNetwork');
-  return new Promise((resolve) => {
-    const unsubscribe = createNetwork().subscribe((isConnected) => {
-      resolve(isConnected);
-      queueMicrotask(() => unsubscribe());
-    });
+/** Resolves to the first value that a subscriber receives while the phone reports `state`. */
+async function readFirstValue(state) {
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(state);
+  let unsubscribe;
+  const isConnected = await new Promise((resolve) => {
+    unsubscribe = createNetwork().subscribe(resolve);
   });
+  unsubscribe();
+  return isConnected;
 }
 
 test.each([

@@ -1,19 +1,18 @@
-import { requireNativeModule } from 'expo';
-
+import { stubExpoModules } from '../../dev/testing/stubExpoModules';
 import { USER_DATABASE_NAME } from '../database/userMigrations';
-import { createSqlite } from './createSqlite';
 
-jest.mock('expo', () => {
-  const nativeModule = {
+const { ExpoSQLite } = stubExpoModules({
+  ExpoSQLite: {
     defaultDatabaseDirectory: '/documents/SQLite',
     ensureDatabasePathExistsAsync: async () => {},
     deleteDatabaseAsync: jest.fn(),
     NativeDatabase: class {
       async initAsync() {}
     },
-  };
-  return { requireNativeModule: () => nativeModule };
+  },
 });
+const { createSqlite } = require('./createSqlite');
+
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 
 const sqlite = createSqlite('file:///documents/offline/databases');
@@ -33,7 +32,7 @@ test('opens a cache database in the directory that is not backed up', async () =
 test('deletes a cache database from the directory where it was opened', async () => {
   await sqlite.deleteDatabase('cache.db');
 
-  expect(requireNativeModule('ExpoSQLite').deleteDatabaseAsync).toHaveBeenCalledWith(
+  expect(ExpoSQLite.deleteDatabaseAsync).toHaveBeenCalledWith(
     'file:///documents/offline/databases/cache.db',
   );
 });

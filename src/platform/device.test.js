@@ -1,25 +1,28 @@
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 
-import { device } from './device';
+import { stubExpoModules } from '../../dev/testing/stubExpoModules';
 
-// The libraries' JavaScript runs as it does on a phone, over jest-expo's native module stubs.
-jest.mock('expo-media-library/src/ExpoMediaLibraryNext', () => ({
-  __esModule: true,
-  default: {
+const nativeModules = stubExpoModules({
+  ExpoClipboard: { setStringAsync: jest.fn() },
+  ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+  ExpoHaptics: { impactAsync: jest.fn() },
+  ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+  ExpoMediaLibraryNext: {
     Query: class {},
     Album: class {},
     Asset: Object.assign(class {}, { create: jest.fn() }),
     requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   },
-}));
-const mediaLibraryModule = require('expo-media-library/src/ExpoMediaLibraryNext').default;
+  ExpoSharing: { shareAsync: jest.fn() },
+  ExpoWebBrowser: { openBrowserAsync: jest.fn() },
+});
+const { device } = require('./device');
 
 test('copyText writes to the clipboard', async () => {
   await device.copyText('-40, 176');
 
-  expect(requireNativeModule('ExpoClipboard').setStringAsync).toHaveBeenCalledWith('-40, 176', {});
+  expect(nativeModules.ExpoClipboard.setStringAsync).toHaveBeenCalledWith('-40, 176', {});
 });
 
 test('shareText puts the whole text in the message', async () => {
@@ -33,7 +36,7 @@ test('shareText puts the whole text in the message', async () => {
 test('shareFile passes the media type', async () => {
   await device.shareFile('file:///map.png', { mimeType: 'image/png' });
 
-  expect(requireNativeModule('ExpoSharing').shareAsync).toHaveBeenCalledWith('file:///map.png', {
+  expect(nativeModules.ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///map.png', {
     mimeType: 'image/png',
   });
 });
@@ -41,36 +44,36 @@ test('shareFile passes the media type', async () => {
 test('openWebPage opens the system browser', async () => {
   await device.openWebPage('https://example.test');
 
-  const { openBrowserAsync } = requireNativeModule('ExpoWebBrowser');
+  const { openBrowserAsync } = nativeModules.ExpoWebBrowser;
   expect(openBrowserAsync).toHaveBeenCalledWith('https://example.test', expect.any(Object));
 });
 
 test('triggerHaptic plays an impact on iOS', () => {
   device.triggerHaptic();
 
-  expect(requireNativeModule('ExpoHaptics').impactAsync).toHaveBeenCalledWith('medium');
+  expect(nativeModules.ExpoHaptics.impactAsync).toHaveBeenCalledWith('medium');
 });
 
 test('keepAwake releases its own tag', async () => {
   device.keepAwake('download')();
   await new Promise(setImmediate);
 
-  expect(requireNativeModule('ExpoKeepAwake').deactivate).toHaveBeenCalledWith('download');
+  expect(nativeModules.ExpoKeepAwake.deactivate).toHaveBeenCalledWith('download');
 });
 
 test('requestPhotoPermission asks for add-only access', async () => {
   expect(await device.requestPhotoPermission()).toBe(false);
-  expect(mediaLibraryModule.requestPermissionsAsync).toHaveBeenCalledWith(true);
+  expect(nativeModules.ExpoMediaLibraryNext.requestPermissionsAsync).toHaveBeenCalledWith(true);
 });
 
 test('savePhoto creates an asset from the file', async () => {
   await device.savePhoto('file:///map.png');
 
-  expect(mediaLibraryModule.Asset.create).toHaveBeenCalledWith('file:///map.png');
+  expect(nativeModules.ExpoMediaLibraryNext.Asset.create).toHaveBeenCalledWith('file:///map.png');
 });
 
 describe('pickDocument', () => {
-  const { getDocumentAsync } = requireNativeModule('ExpoDocumentPicker');
+  const { getDocumentAsync } = nativeModules.ExpoDocumentPicker;
 
   test('returns the name, size and content of the file', async () => {
     const file = new File(Paths.cache, 'copy');

@@ -1,22 +1,23 @@
-import { requireNativeModule } from 'expo';
+import { stubExpoModules } from '../../dev/testing/stubExpoModules';
 
-import { location } from './location';
-
-const nativeModule = requireNativeModule('ExpoLocation');
-const mockListeners = new Map();
-
-jest.mock('expo-location/build/LocationEventEmitter', () => ({
-  LocationEventEmitter: {
+const eventListeners = new Map();
+const { ExpoLocation: nativeModule } = stubExpoModules({
+  ExpoLocation: {
+    requestForegroundPermissionsAsync: jest.fn(),
+    watchPositionImplAsync: jest.fn(),
+    watchDeviceHeading: jest.fn(),
+    removeWatchAsync: jest.fn(),
     addListener(eventName, listener) {
-      mockListeners.set(eventName, listener);
+      eventListeners.set(eventName, listener);
       return { remove() {} };
     },
   },
-}));
+});
+const { location } = require('./location');
 
 function emitEvent(eventName, startWatch, payload) {
   const [watchId] = startWatch.mock.lastCall;
-  mockListeners.get(eventName)({ watchId, ...payload });
+  eventListeners.get(eventName)({ watchId, ...payload });
 }
 
 test.each([
