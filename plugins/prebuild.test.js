@@ -80,9 +80,16 @@ test('iOS asks only for foreground location and adding photos', () => {
     .filter((key) => /UsageDescription$|BackgroundModes/.test(key));
 
   expect(permissionKeys.sort()).toEqual([
+    'NSLocalNetworkUsageDescription', // Debug builds only; see the next test.
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
   ]);
+});
+
+test('an iOS release build strips the local network permission of the development client', () => {
+  expect(readOutput('ios/Fenceline.xcodeproj/project.pbxproj')).toContain(
+    'Delete :NSLocalNetworkUsageDescription',
+  );
 });
 
 test('iOS excludes the offline directory from backups', () => {

@@ -57,7 +57,6 @@ export function createRecordingDevice() {
       if (!answers.isPhotoPermissionGranted) throw new Error('Photo permission is denied.');
       records.savedPhotoUris.push(uri);
     },
-    captureView: async () => 'file:///cache/capture.png',
 
     records,
     answers,

@@ -51,7 +51,7 @@ function createFakeView(initialProps) {
       queryFeatures: async (_box, layerIds) =>
         layerIds.flatMap((layerId) => view.renderedFeatures[layerId] ?? []),
       getClusterZoom: async () => camera.zoom + 2,
-      takeSnapshot: async () => ({ uri: 'file:///cache/snapshot.png', release() {} }),
+      takeSnapshot: async () => 'data:image/png;base64,',
     },
   };
   return view;

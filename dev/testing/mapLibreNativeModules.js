@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { Image, NativeModules } from 'react-native';
 
 const createEventEmitter = () => jest.fn(() => ({ remove() {} }));
 
@@ -30,3 +30,4 @@ export const mapLibreNativeModules = {
 };
 
 Object.assign(NativeModules, mapLibreNativeModules);
+Image.resolveAssetSource.mockReturnValue({ uri: 'marker', scale: 3 });

@@ -1,5 +1,4 @@
 import { Camera, Map as MapLibreMap } from '@maplibre/maplibre-react-native';
-import { deleteAsync } from 'expo-file-system/legacy';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../map/mapZoomLimits';
@@ -23,12 +22,8 @@ function createHandle(mapRef, cameraRef, sources) {
       layerIds.length === 0 ? [] : mapRef.current.queryRenderedFeatures(box, { layers: layerIds }),
     getClusterZoom: (sourceId, clusterId) =>
       sources.get(sourceId).getClusterExpansionZoom(clusterId),
-    async takeSnapshot() {
-      // iOS returns a bare path and Android a file URI.
-      const path = await mapRef.current.createStaticMapImage({ output: 'file' });
-      const uri = path.startsWith('/') ? `file://${path}` : path;
-      return { uri, release: () => deleteAsync(uri, { idempotent: true }) };
-    },
+    // A data URI leaves no file behind; iOS would write one to the backed-up Documents directory.
+    takeSnapshot: () => mapRef.current.createStaticMapImage({ output: 'base64' }),
   };
 }
 

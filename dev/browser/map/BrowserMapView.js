@@ -22,7 +22,7 @@ function createHandle(mapRef) {
       mapRef.current.getSource(sourceId).getClusterExpansionZoom(clusterId),
     async takeSnapshot() {
       mapRef.current.redraw();
-      return { uri: mapRef.current.getCanvas().toDataURL(), release() {} };
+      return mapRef.current.getCanvas().toDataURL();
     },
   };
 }

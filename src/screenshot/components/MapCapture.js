@@ -1,0 +1,53 @@
+import { Skia } from '@shopify/react-native-skia';
+import { useEffect, useRef, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useApp } from '../../app/useApp';
+import MapCredits from '../../map/components/MapCredits';
+import { MAP_COLORS } from '../../ui/theme';
+
+const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+
+async function captureImage(device, viewRef) {
+  // `onLoad` fires when the image is decoded, one frame before it is drawn.
+  await waitForFrame();
+  await waitForFrame();
+  const image = Skia.Image.MakeImageFromEncoded(
+    Skia.Data.fromBase64(await device.captureView(viewRef)),
+  );
+  if (!image) throw new Error('The captured view is not a valid PNG.');
+  return image;
+}
+
+/**
+ * Shows the map's snapshot at its own `size` with the scale bar and attribution, and passes a Skia
+ * image of that to `onCapture`. Both callbacks must be stable.
+ */
+export default function MapCapture({ snapshotUri, size, viewport, onCapture, onError }) {
+  const { device } = useApp().services;
+  const viewRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (isLoaded) captureImage(device, viewRef).then(onCapture, onError);
+  }, [isLoaded, device, onCapture, onError]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={[styles.capture, size]}>
+      <Image
+        testID="map-snapshot"
+        source={{ uri: snapshotUri }}
+        fadeDuration={0}
+        style={size}
+        onLoad={() => setIsLoaded(true)}
+        onError={() => onError(new Error('The map snapshot could not be decoded.'))}
+      />
+      <MapCredits viewport={viewport} style={styles.credits} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  capture: { backgroundColor: MAP_COLORS.sea },
+  credits: { position: 'absolute', right: 12, bottom: 12, left: 12 },
+});
