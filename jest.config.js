@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'jsts',
   'cheap-ruler',
   'suncalc',
+  'stemmer',
+  'marked',
   'd3-array',
   'internmap',
   'htmlparser2',
