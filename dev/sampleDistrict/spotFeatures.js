@@ -13,16 +13,21 @@ const WATER_ACCESS_POINTS = [
     'A shingle beach where the stream joins the river.',
     ['Parking'],
   ],
-  [createLandmark(0.2, 0.2, 'Kārearea forks'), 'river', 'A good place to launch a kayak.', []],
-  [createLandmark(-1.05, -1, 'East shore'), 'lake', 'A sheltered, shallow bay.', ['Jetty']],
+  [
+    createLandmark(3.2, -1, 'Boundary Stream ford'),
+    'river',
+    'Stepping stones and a grassy bank.',
+    [],
+  ],
+  [createLandmark(-1.4, -0.65, 'North shore'), 'lake', 'A sheltered, shallow bay.', ['Jetty']],
   [createLandmark(5.9, -2.8, 'Kōura Beach'), 'coast', 'Steps over the dunes.', ['Toilets']],
   [createLandmark(4.2, -7.1, 'Pīpipi Beach'), 'coast', 'Rock pools at low tide.', ['Parking']],
 ];
 const RECREATION_SPOTS = [
   [LANDMARKS.recreationSpot, 'viewpoint', 'Looks over the lake to the coast.', ['Seat']],
-  [createLandmark(0.5, -1.4, 'Domain picnic area'), 'picnic', 'Tables in the shade.', ['Toilets']],
-  [createLandmark(-0.02, 0.75, 'Blue Pool'), 'swimming', 'Deep, clear and cold.', []],
-  [createLandmark(-1.3, -1.9, 'Lake Road ramp'), 'boatRamp', 'For small boats.', ['Parking']],
+  [createLandmark(5.1, -2.65, 'Domain picnic area'), 'picnic', 'Tables in the shade.', ['Toilets']],
+  [createLandmark(4, 0.2, 'Blue Pool'), 'swimming', 'Deep, clear and cold.', []],
+  [createLandmark(6.5, -2.85, 'Kōura Bay ramp'), 'boatRamp', 'For small boats.', ['Parking']],
   [createLandmark(3.8, 5.2, 'Anvil Crag'), 'climbing', 'Twenty bolted routes.', []],
   [
     createLandmark(2.6, -3.8, 'Mill Forest trails'),

@@ -16,6 +16,7 @@ import {
 } from './spotFeatures';
 import { createTrackFeatures } from './trackFeatures';
 
+const DATA_DATE = '2026-11-02';
 const CREDITS = { sourceBody: 'Sample data', attribution: 'Sample data, not a real place' };
 // Far below the publisher's default, so that this small layer is partitioned like the national one.
 const ACCESS_PARTITION_BYTE_COUNT = 35000;
@@ -57,6 +58,7 @@ export async function writeSampleStore(inputDirectory, outputDirectory) {
   const createLayer = (id, features, options) => ({
     id,
     sources: writeSources(id, features),
+    dataDate: DATA_DATE,
     ...CREDITS,
     ...options,
   });
