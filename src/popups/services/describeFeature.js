@@ -26,16 +26,14 @@ function formatQuantity(field, value) {
   return String(value);
 }
 
-function formatList(items) {
-  const texts = items.map((item) => formatValue(null, item)).filter(Boolean);
-  // Items that are phrases with commas of their own are legible only one to a line.
-  const hasPhrases = texts.some((text) => text.includes(',') || text.length > 24);
-  return hasPhrases ? texts.map(capitalize).join('\n') : capitalize(texts.join(', '));
+function formatList(field, items) {
+  // Facilities are phrases with commas of their own, so they are legible only one to a line.
+  return field === 'facilities' ? items.map(capitalize).join('\n') : capitalize(items.join(', '));
 }
 
 /** Returns the display text of a property, or an empty string when there is nothing to show. */
 function formatValue(field, value) {
-  if (Array.isArray(value)) return formatList(value);
+  if (Array.isArray(value)) return formatList(field, value);
   if (typeof value === 'string') return value.trim();
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   return typeof value === 'number' ? formatQuantity(field, value) : '';
