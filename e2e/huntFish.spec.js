@@ -32,7 +32,7 @@ async function openList(page) {
 test('a hunter finds the block, its rules and a way in with no signal', async ({ page, phone }) => {
   await travelOffline(page, phone, permittedHuntingArea.coordinates);
   await expect(page.getByTestId('access-status-card')).toContainText(
-    `In ${permittedHuntingArea.title} · Permit needed`,
+    `In ${permittedHuntingArea.title} · Hunting permit needed`,
   );
 
   await openPopUp(page, phone, permittedHuntingArea);
@@ -51,8 +51,8 @@ test('a hunter finds the block, its rules and a way in with no signal', async ({
   await expect(getFieldRow(page, 'Hunting area')).toContainText(permittedHuntingArea.title);
   await expect(getSheet(page)).toContainText(/km south-east of you/);
 
-  await page.getByRole('link', { name: 'Which hunting permit do I need?' }).click();
-  await expect(page.getByRole('heading', { name: /hunting permits/i }).first()).toBeVisible();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await expect(page.getByText(/access points, nearest first/)).toBeVisible();
 });
 
 test('an angler finds the nearest trout water and shares it with no signal', async ({
@@ -111,6 +111,10 @@ test('a tap beside a track highlights it and gives its length', async ({ page, p
   await page.mouse.click(x + 9, y + 9);
 
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
-  await expect(getSheet(page).getByText(/^\d+\.\d km$/).first()).toBeVisible();
+  await expect(
+    getSheet(page)
+      .getByText(/^\d+\.\d km$/)
+      .first(),
+  ).toBeVisible();
   await expect.poll(() => phone.map.getRenderedFeatures('selection-line')).not.toEqual([]);
 });

@@ -8,7 +8,7 @@ test('pop-ups of hunting and fishing', async ({ page, phone, captureScreen }) =>
   await phone.open();
   await captureScreen('recreation-map');
   await page.getByRole('button', { name: /^Locate/ }).click();
-  await expect(page.getByText('Permit needed')).toBeVisible();
+  await expect(page.getByText('Hunting permit needed')).toBeVisible();
   await phone.map.waitForIdle();
   await captureScreen('hunting-status-card');
 

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+const SHEET_SETTLE_MS = 1200;
+
 /** Taps a landmark at `zoom`, picks it from the chooser if one opens, and waits for its pop-up. */
 export async function openPopUp(page, phone, { coordinates, title }, zoom = 13.5) {
   const closeButton = page.getByRole('button', { name: 'Close', exact: true });
@@ -24,6 +26,9 @@ export async function scrollSheetToEnd(page) {
   await page.mouse.down();
   await page.mouse.move(x + 10, 100, { steps: 10 });
   await page.mouse.up();
-  await content.hover({ trial: true, position: { x: 10, y: 10 } });
-  await content.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  // The sheet resets its scroll position until it has settled at its full height.
+  await page.waitForTimeout(SHEET_SETTLE_MS);
+  await content.evaluate((element) => {
+    element.scrollTop = element.scrollHeight;
+  });
 }

@@ -8,7 +8,7 @@ export const SLOTS_BELOW_LABELS = [
   'tracks',
   'routes',
 ];
-export const SLOTS_ABOVE_LABELS = ['markers', 'pin', 'location'];
+export const SLOTS_ABOVE_LABELS = ['markerNames', 'markers', 'pin', 'location'];
 
 export function getAnchorLayerId(slot) {
   return `anchor-${slot}`;

@@ -36,5 +36,5 @@ export function createMarkerExpression(layerId) {
     ]),
     getMarkerId(layerId, { isClosed }),
   ];
-  return ['case', ['to-boolean', ['get', 'isClosed']], matchCategory(true), matchCategory(false)];
+  return ['case', ['==', ['get', 'isClosed'], true], matchCategory(true), matchCategory(false)];
 }

@@ -58,7 +58,7 @@ export const MARKER_STYLES = {
 /** The repeating hatches of hunting areas. Each differs from the others in shape and in colour. */
 export const HATCH_STYLES = {
   'hatch-permitted': { color: HUNTING_COLOR, size: 16, lineWidth: 1, directions: ['rising'] },
-  'hatch-restricted': { color: '#B45F00', size: 8, lineWidth: 1.6, directions: ['horizontal'] },
+  'hatch-restricted': { color: '#B45F00', size: 12, lineWidth: 1.6, directions: ['horizontal'] },
   'hatch-prohibited': {
     color: '#D0140A',
     size: 16,

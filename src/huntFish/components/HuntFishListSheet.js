@@ -57,6 +57,7 @@ export default function HuntFishListSheet({ initialScope = 'view' }) {
     <Sheet
       title="Hunting and fishing"
       subtitle={scope === 'view' ? `${countText} in view` : `${countText}, nearest first`}
+      restingFraction={0.66}
       contentStyle={styles.content}
     >
       <HuntFishFilter />

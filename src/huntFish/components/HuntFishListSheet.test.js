@@ -39,7 +39,9 @@ test('lists the points in view by distance from the map centre', async () => {
 
 test('Nearest lists every point by distance from the user', async () => {
   const app = await renderList();
-  act(() => app.location.store.setState({ status: 'current', fix: { coordinates: [177, -40.01] } }));
+  act(() =>
+    app.location.store.setState({ status: 'current', fix: { coordinates: [177, -40.01] } }),
+  );
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Nearest' }));
 

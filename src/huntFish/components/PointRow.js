@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { capitalize } from '../../format/capitalize';
-import { formatOffset } from '../../format/formatOffset';
 import { getMarkerId } from '../../markers/getMarkerId';
 import MarkerBadge from '../../markers/MarkerBadge';
+import { describeOffset } from '../../popups/services/describeOffset';
 import { identifyFeature } from '../../popups/services/identifyFeature';
 import Icon from '../../ui/Icon';
 import Text from '../../ui/Text';
@@ -15,7 +15,7 @@ export default function PointRow({ point, origin, onPress }) {
   const { properties, geometry } = point;
   const { title, kind } = identifyFeature('huntFish', properties);
   const summary = [kind, capitalize(properties.species?.join(', ') ?? '')].filter(Boolean);
-  const offsetText = `${formatOffset(origin.coordinates, geometry.coordinates)} of ${origin.name}`;
+  const offsetText = describeOffset(origin.coordinates, geometry.coordinates, origin.name);
   return (
     <Touchable
       label={[title, ...summary, offsetText].join(', ')}

@@ -12,7 +12,7 @@ const querySpecies = (layers) => layers.listSpecies('huntFish');
 /** A chip for each species in the stored data, and for each selected one that has left it. */
 export default function SpeciesFilter() {
   const { huntFish } = useApp();
-  const selectedNames = useStore(huntFish.store, (state) => state.species);
+  const { activity, species: selectedNames } = useStore(huntFish.store);
   const { status, value: storedNames } = useLayerQuery(querySpecies);
   const names = [
     ...new Set([...(storedNames ?? []).map((name) => name.toLowerCase()), ...selectedNames]),
@@ -35,7 +35,7 @@ export default function SpeciesFilter() {
           />
         ))}
       </View>
-      {selectedNames.length > 0 && (
+      {selectedNames.length > 0 && activity !== 'fishing' && (
         <Text variant="secondary">
           Restricted and no-hunting areas, and areas that list no species, stay on the map.
         </Text>

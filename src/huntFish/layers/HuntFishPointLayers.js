@@ -7,7 +7,7 @@ import MapSource from '../../map/components/MapSource';
 import { usePressTarget } from '../../map/hooks/usePressTarget';
 import { MAP_FONTS } from '../../map/mapFonts';
 import { PRESS_RANK } from '../../map/services/findPressCandidates';
-import { createMarkerLayer } from '../../markers/createMarkerLayer';
+import { createMarkerLayers } from '../../markers/createMarkerLayers';
 import { listMarkerIds } from '../../markers/getMarkerId';
 import { pickMarkerImages } from '../../markers/markerImages';
 import { HUNT_FISH_COLOR } from '../../markers/markerStyles';
@@ -52,7 +52,7 @@ function createLayers(visibility) {
       },
       paint: { 'text-color': MAP_COLORS.halo },
     },
-    createMarkerLayer('huntFish', { visibility, filter: ['!', IS_CLUSTER] }),
+    ...createMarkerLayers('huntFish', { visibility }),
   ];
 }
 

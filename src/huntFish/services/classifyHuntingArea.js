@@ -17,30 +17,35 @@ function compareMatches(first, second) {
   const getRank = ({ area }) => HUNTING_STATUS_IDS.indexOf(getHuntingStatusId(area.properties));
   return (
     getRank(first) - getRank(second) ||
-    Number(second.containsPosition) - Number(first.containsPosition) ||
+    second.containingFeatures.length - first.containingFeatures.length ||
     Number(second.status === 'inside') - Number(first.status === 'inside')
   );
 }
 
+function findNearestResult(results) {
+  return results
+    .filter(({ boundaryDistanceM }) => boundaryDistanceM !== null)
+    .sort((first, second) => first.boundaryDistanceM - second.boundaryDistanceM)[0];
+}
+
 /**
- * Returns `{ status, area }` for a position: inside, nearBoundary, outside or unknown.
- * Areas are classified one by one, not as a union, because neighbouring blocks have different rules.
+ * Returns `{ status, area }` for a position: inside, nearBoundary, outside or unknown. Outside,
+ * `nearby` holds the nearest `area` within the search radius, with its distance and bearing.
+ * Areas are classified one by one, not as a union, because adjoining blocks have different rules.
  */
 export function classifyHuntingArea({ coordinates, accuracyM, features, isComplete }) {
   const areas = features.filter((feature) => isHuntingArea('huntFish', feature.properties));
-  const [match] = groupPartsById(areas)
-    .map((parts) => {
-      const result = classifyPolygons({ coordinates, accuracyM, features: parts });
-      const containsPosition = result.containingFeatures.length > 0;
-      return { status: result.status, containsPosition, area: parts[0] };
-    })
-    .filter(({ status }) => status !== 'outside')
-    .sort(compareMatches);
+  const results = groupPartsById(areas).map((parts) => ({
+    ...classifyPolygons({ coordinates, accuracyM, features: parts }),
+    area: parts[0],
+  }));
+  const [match] = results.filter(({ status }) => status !== 'outside').sort(compareMatches);
 
   // Missing data could hold a more restrictive area, so only a prohibition stands without it.
   const isProhibited = match?.area.properties.huntingStatus === 'prohibited';
   if (!isComplete && !isProhibited) return UNKNOWN_HUNTING_AREA;
-  return match ? { status: match.status, area: match.area } : { status: 'outside', area: null };
+  if (match) return { status: match.status, area: match.area };
+  return { status: 'outside', area: null, nearby: findNearestResult(results) };
 }
 
 /** Classifies a position against the stored hunting areas, whatever the layer's filter. */

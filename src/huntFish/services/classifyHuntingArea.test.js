@@ -1,7 +1,7 @@
 /** @jest-environment node */
 import { padBbox } from '../../geo/bbox';
 import { classifyHuntingArea } from './classifyHuntingArea';
-import { hasPermitHours } from './describeHuntingArea';
+import { formatHuntingAreaRow, hasPermitHours } from './describeHuntingArea';
 
 const CENTER = [176, -40];
 const METRES_PER_LONGITUDE_DEG = 85400;
@@ -18,11 +18,11 @@ function createArea(id, huntingStatus, center = CENTER) {
     [west, north],
     [west, south],
   ];
-  const properties = { category: 'huntingArea', huntingStatus };
+  const properties = { title: id, category: 'huntingArea', huntingStatus };
   return { id, properties, geometry: { type: 'Polygon', coordinates: [ring] } };
 }
 
-const OPEN_AREA = createArea('open', 'permitted');
+const OPEN_AREA = createArea('Whio', 'permitted');
 const CLOSED_AREA = createArea('closed', 'prohibited');
 
 const classifyAt = (coordinates, features, options) =>
@@ -71,6 +71,15 @@ describe('classifyHuntingArea', () => {
   test('reports a prohibited area even when data is missing', () => {
     expect(classifyAt(CENTER, [CLOSED_AREA], { isComplete: false }).area).toBe(CLOSED_AREA);
   });
+});
+
+test.each([
+  [0, 'Whio\nHunting permit needed'],
+  [990, 'Near the edge of Whio\nHunting permit needed'],
+  [1300, 'None here. Whio is 300 m west\nHunting permit needed'],
+  [2000, 'None mapped here'],
+])('formatHuntingAreaRow at %i m from the centre', (distanceM, expectedText) => {
+  expect(formatHuntingAreaRow(classifyAt(moveEast(distanceM), [OPEN_AREA]))).toBe(expectedText);
 });
 
 describe('hasPermitHours', () => {

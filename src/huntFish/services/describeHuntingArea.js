@@ -1,3 +1,4 @@
+import { formatDirection, formatDistance } from '../../format/formatQuantity';
 import { getHuntingStatus, getHuntingStatusId, getSpecialBlockType } from './huntingRules';
 
 /** Returns whether the standard permit's hours apply to a result of `classifyHuntingArea`. */
@@ -5,16 +6,21 @@ export function hasPermitHours({ status, area }) {
   return status === 'inside' && getHuntingStatusId(area.properties) === 'permitted';
 }
 
-/** Returns `{ name, rule }` of an area: "Lower Young", "Permit needed · Roar block". */
+/** Returns `{ name, rule }` of an area: "Lower Young", "Hunting permit needed · Roar block". */
 export function describeHuntingArea({ properties }) {
-  const labels = [getHuntingStatus(properties).label, getSpecialBlockType(properties)?.label];
+  const labels = [getHuntingStatus(properties).rule, getSpecialBlockType(properties)?.label];
   return { name: properties.title || 'Unnamed area', rule: labels.filter(Boolean).join(' · ') };
 }
 
 /** Returns the value of a point's "Hunting area" row for a result of `classifyHuntingArea`. */
-export function formatHuntingAreaRow({ status, area }) {
+export function formatHuntingAreaRow({ status, area, nearby }) {
   if (status === 'unknown') return 'No hunting area data on this phone';
-  if (status === 'outside') return 'None mapped here';
-  const { name, rule } = describeHuntingArea(area);
-  return `${status === 'inside' ? name : `Near the edge of ${name}`}\n${rule}`;
+  if (area) {
+    const { name, rule } = describeHuntingArea(area);
+    return `${status === 'inside' ? name : `Near the edge of ${name}`}\n${rule}`;
+  }
+  if (!nearby) return 'None mapped here';
+  const { name, rule } = describeHuntingArea(nearby.area);
+  const offsetText = `${formatDistance(nearby.boundaryDistanceM)} ${formatDirection(nearby.boundaryBearingDeg)}`;
+  return `None here. ${name} is ${offsetText}\n${rule}`;
 }

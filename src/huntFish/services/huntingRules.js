@@ -9,10 +9,14 @@ export const POINT_NOTICE = {
   message: NOT_PERMISSION_TEXT,
 };
 
-/** DOC's statuses, from the most restrictive to the least. */
+/**
+ * DOC's statuses, from the most restrictive to the least. `label` leads the area's own notice;
+ * `rule` stands alone, beside the access status.
+ */
 export const HUNTING_STATUSES = {
   prohibited: {
     label: 'No hunting',
+    rule: 'No hunting',
     legendLabel: 'Hunting prohibited',
     hatchId: 'hatch-prohibited',
     color: HATCH_STYLES['hatch-prohibited'].color,
@@ -21,6 +25,7 @@ export const HUNTING_STATUSES = {
   },
   restricted: {
     label: 'Restricted',
+    rule: 'Hunting restricted',
     legendLabel: 'Hunting restricted',
     hatchId: 'hatch-restricted',
     color: HATCH_STYLES['hatch-restricted'].color,
@@ -29,6 +34,7 @@ export const HUNTING_STATUSES = {
   },
   permitted: {
     label: 'Permit needed',
+    rule: 'Hunting permit needed',
     legendLabel: 'Hunting area, permit needed',
     hatchId: 'hatch-permitted',
     color: HATCH_STYLES['hatch-permitted'].color,

@@ -12,6 +12,9 @@ import FeatureDescription from './FeatureDescription';
 import FeatureTags from './FeatureTags';
 import TrackProfile from './TrackProfile';
 
+// On the other layers, rules and figures matter more than the view, so they come first.
+const PHOTO_FIRST_LAYER_IDS = ['huts', 'riverCoast', 'recSpots'];
+
 function FeatureFields({ layerId, feature, rows, coordinates }) {
   const fieldRows = rows.map((row, index) => <FieldRow key={index} {...row} />);
   if (layerId === 'huntFish') {
@@ -34,6 +37,8 @@ function FeatureFields({ layerId, feature, rows, coordinates }) {
 /** The body of a pop-up. `details` is the result of `describeFeature` for `feature`. */
 export default function FeatureContent({ layer, feature, details, coordinates }) {
   const geometryType = feature.geometry.type;
+  const hasPhotosFirst = PHOTO_FIRST_LAYER_IDS.includes(layer.id);
+  const photoStrip = <PhotoStrip title={details.title} photos={details.photos} />;
   return (
     <>
       <FeatureTags
@@ -48,7 +53,8 @@ export default function FeatureContent({ layer, feature, details, coordinates })
           message="It was listed as closed when this data was published. Check before you go."
         />
       )}
-      <PhotoStrip title={details.title} photos={details.photos} />
+      {geometryType.endsWith('LineString') && <TrackProfile layer={layer} feature={feature} />}
+      {hasPhotosFirst && photoStrip}
       <FeatureDescription text={details.description} />
       {details.notices.map((notice) => (
         <Notice key={notice.message} {...notice} />
@@ -56,13 +62,13 @@ export default function FeatureContent({ layer, feature, details, coordinates })
       {feature.isGeneralised && geometryType.endsWith('Polygon') && (
         <Notice title="Simplified outline." message="Zoom in to see the mapped boundary." />
       )}
-      {geometryType.endsWith('LineString') && <TrackProfile layer={layer} feature={feature} />}
       <FeatureFields
         layerId={layer.id}
         feature={feature}
         rows={details.rows}
         coordinates={coordinates}
       />
+      {!hasPhotosFirst && photoStrip}
       <FeatureActions title={details.title} webUrl={details.webUrl} coordinates={coordinates} />
       <View>
         {details.helpLinks.map((link) => (

@@ -141,7 +141,7 @@ describe('a hunting access point', () => {
     await renderPoint(COORDINATES);
 
     expect(await screen.findByText('Conservation land')).toBeOnTheScreen();
-    expect(await screen.findByText('Whio Block Permit needed')).toBeOnTheScreen();
+    expect(await screen.findByText('Whio Block Hunting permit needed')).toBeOnTheScreen();
   });
 
   test('has permit hours inside a hunting area', async () => {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatOffset } from '../../format/formatOffset';
 import { useCurrentCoordinates } from '../../location/hooks/useCurrentCoordinates';
 import Tag from '../../ui/Tag';
 import Text from '../../ui/Text';
+import { describeOffset } from '../services/describeOffset';
 
 /** The tags under a pop-up's title, then the distance from the user to `pointCoordinates`. */
 export default function FeatureTags({ tags, pointCoordinates }) {
@@ -17,7 +17,7 @@ export default function FeatureTags({ tags, pointCoordinates }) {
       ))}
       {hasOffset && (
         <Text isTabular variant="secondary">
-          {`${formatOffset(userCoordinates, pointCoordinates)} of you`}
+          {describeOffset(userCoordinates, pointCoordinates, 'you')}
         </Text>
       )}
     </View>

@@ -33,7 +33,7 @@ const LAYERS = [
     type: 'circle',
     slot: 'markers',
     filter: HAS_MARKER,
-    paint: { 'circle-radius': 31, 'circle-color': MAP_COLORS.accent, 'circle-opacity': 0.28 },
+    paint: { 'circle-radius': 29, 'circle-color': MAP_COLORS.accent, 'circle-opacity': 0.28 },
   },
   {
     id: 'selection-marker',

@@ -42,7 +42,9 @@ function formatValue(field, value) {
 function listKindTags(layerId, properties) {
   if (layerId === 'publicAccess') return [];
   if (layerId === 'tracks') return [getTrackNetworkLabel(properties)];
-  if (isHuntingArea(layerId, properties)) return ['Hunting area'];
+  if (isHuntingArea(layerId, properties)) {
+    return [properties.huntingStatus === 'prohibited' ? 'No-hunting area' : 'Hunting area'];
+  }
   if (layerId === 'huntFish') return ACTIVITY_TAGS[properties.category] ?? [];
 
   const { label } = MARKER_STYLES[getMarkerId(layerId, { category: properties.category })];

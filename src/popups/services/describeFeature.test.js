@@ -3,7 +3,8 @@ import { getLayerDefinition } from '../../layers/layerDefinitions';
 import { createShareText } from './createShareText';
 import { describeFeature } from './describeFeature';
 
-const describeOn = (layerId, properties) => describeFeature(getLayerDefinition(layerId), properties);
+const describeOn = (layerId, properties) =>
+  describeFeature(getLayerDefinition(layerId), properties);
 
 const listAreaNoticeTexts = (properties) =>
   describeOn('huntFish', { category: 'huntingArea', ...properties }).notices.map(

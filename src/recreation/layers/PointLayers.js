@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useLayerSource } from '../../layers/hooks/useLayerSource';
 import { getLayerDefinition } from '../../layers/layerDefinitions';
 import MapSource from '../../map/components/MapSource';
-import { createMarkerLayer } from '../../markers/createMarkerLayer';
+import { createMarkerLayers } from '../../markers/createMarkerLayers';
 import { listMarkerIds } from '../../markers/getMarkerId';
 import { pickMarkerImages } from '../../markers/markerImages';
 import { useFeaturePressTarget } from '../../popups/hooks/useFeaturePressTarget';
@@ -28,8 +28,8 @@ function createLayers(layerId, visibility) {
       'circle-stroke-width': 1,
     },
   };
-  const markerOptions = { visibility, minzoom: BADGE_MIN_ZOOM, overlapMinZoom: OVERLAP_MIN_ZOOM };
-  return [dotLayer, createMarkerLayer(layerId, markerOptions)];
+  const markerOptions = { visibility, minZoom: BADGE_MIN_ZOOM, overlapMinZoom: OVERLAP_MIN_ZOOM };
+  return [dotLayer, ...createMarkerLayers(layerId, markerOptions)];
 }
 
 /** Draws the points of `layerId`. A badge that has no room leaves its dot showing. */
@@ -37,7 +37,7 @@ export default function PointLayers({ layerId }) {
   const { data, visibility } = useLayerSource(layerId, 'point');
   const images = useMemo(() => pickMarkerImages(listMarkerIds(layerId)), [layerId]);
   const layers = useMemo(() => createLayers(layerId, visibility), [layerId, visibility]);
-  const mapLayerIds = useMemo(() => layers.map((layer) => layer.id), [layers]);
+  const mapLayerIds = useMemo(() => [`${layerId}-markers`, `${layerId}-dots`], [layerId]);
   useFeaturePressTarget(layerId, mapLayerIds);
   return <MapSource id={`${layerId}-points`} data={data} images={images} layers={layers} />;
 }

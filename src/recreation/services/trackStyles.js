@@ -35,7 +35,7 @@ export function getTrackNetworkLabel({ category }) {
 /** The map expression that gives a track's key in `TRACK_STYLES`. */
 export const TRACK_STYLE_EXPRESSION = [
   'case',
-  ['to-boolean', ['get', 'isClosed']],
+  ['==', ['get', 'isClosed'], true],
   'closed',
   [
     'match',
