@@ -43,7 +43,7 @@ describe('AccessStatusCard', () => {
     [30, /Too close to the edge to be sure. Conservation land 30 m west/],
     [300, /No mapped public access here. Nearest is conservation land, 300 m west/],
     [1000, /No mapped public access here. None within 500 m/],
-    [4600, /No access data for this spot/],
+    [4600, /No access data for this spot. The published data doesn’t cover it/],
   ])('at %d m east of the park says %s', async (eastM, expectedLabel) => {
     const app = await renderWithAccessData(<AccessStatusCard />);
 
@@ -65,6 +65,14 @@ describe('AccessStatusCard', () => {
     await setLocation(app, { eastM: -1000, ...state });
 
     expect(await screen.findByText(expectedTitle)).toBeTruthy();
+  });
+
+  test('says that data is not on the phone before any is stored', async () => {
+    const { app } = await renderWithApp(<AccessStatusCard />);
+
+    await setLocation(app, { eastM: -210 });
+
+    expect(await screen.findByText(/^Not on this phone/)).toBeTruthy();
   });
 
   test('ignores the layer toggle and the legend filters', async () => {

@@ -55,18 +55,30 @@ function describeOutside(accessStatus) {
   };
 }
 
+function describeNoData({ isPublished }) {
+  const description = { tone: 'neutral', title: 'No access data for this spot' };
+  return isPublished
+    ? {
+        ...description,
+        icon: 'cloud-offline-outline',
+        detail: 'Not on this phone. Download areas before you go',
+        label: 'No access data on this phone',
+        help: { articleId: 'download-a-region', label: 'Using maps without signal' },
+      }
+    : {
+        ...description,
+        icon: 'map-outline',
+        detail: 'The published data doesn’t cover it',
+        label: 'No access data',
+        help: { articleId: 'data-sources', label: 'Where the data comes from' },
+      };
+}
+
 const DESCRIBERS = {
   inside: describeInside,
   nearBoundary: describeNearBoundary,
   outside: describeOutside,
-  noData: () => ({
-    tone: 'neutral',
-    icon: 'cloud-offline-outline',
-    title: 'No access data for this spot',
-    detail: 'Not on this phone. Download areas before you go',
-    label: 'No access data on this phone',
-    help: { articleId: 'download-a-region', label: 'Using maps without signal' },
-  }),
+  noData: describeNoData,
   imprecise: () => ({
     tone: 'neutral',
     icon: 'radio-outline',

@@ -1,3 +1,4 @@
+import { subtractBboxes } from '../../geo/bbox';
 import { BOUNDARY_ERROR_M, getSearchBbox, SEARCH_RADIUS_M } from '../../geo/classifyPolygons';
 import { locateAccess } from './classifyAccess';
 
@@ -9,7 +10,7 @@ export function isAccuracySufficient(accuracyM) {
 /**
  * Classifies `coordinates` on the stored full-detail data of the `layers` module, whatever the
  * user's filters. Resolves to the result of `classifyAccess` with its `feature`, or to a `status` of
- * `imprecise` or `noData`. Missing data is requested.
+ * `imprecise` or `noData`. Missing data is requested; `isPublished` says whether it exists.
  */
 export async function readAccessStatus(layers, { coordinates, accuracyM }) {
   if (!isAccuracySufficient(accuracyM)) return { status: 'imprecise' };
@@ -19,7 +20,9 @@ export async function readAccessStatus(layers, { coordinates, accuracyM }) {
   });
   if (!isComplete) {
     layers.requestDetail('publicAccess', bbox);
-    return { status: 'noData' };
+    const { coverage } = layers.store.getState().layers.publicAccess;
+    const isPublished = !coverage || subtractBboxes(bbox, coverage).length === 0;
+    return { status: 'noData', isPublished };
   }
   const { classification, feature } = locateAccess({ coordinates, accuracyM, features });
   return { ...classification, feature };
