@@ -1,1 +1,3 @@
-export const HELP_SCREENS = {};
+import HelpArticleScreen from './screens/HelpArticleScreen';
+
+export const HELP_SCREENS = { HelpArticle: { component: HelpArticleScreen } };

@@ -22,6 +22,7 @@ const IDLE_INTERFACE = {
   tool: null,
   cameraTarget: null,
   isPanLocked: false,
+  isScreenshotRequested: false,
 };
 
 function createInterfaceActions(store) {
@@ -40,6 +41,7 @@ function createInterfaceActions(store) {
     showBounds: (bbox) => requestCamera({ bbox }),
     /** Like `showPoint`, but leaves `cameraRequestCount`, whose change ends follow mode, alone. */
     followPoint: (coordinates, zoom) => store.setState({ cameraTarget: { coordinates, zoom } }),
+    requestScreenshot: () => store.setState({ ...IDLE_INTERFACE, isScreenshotRequested: true }),
     resetInterface: () => store.setState(IDLE_INTERFACE),
   };
 }

@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,18 +64,20 @@ export default function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadNewsCount();
-  const screenOptions = {
+  const getScreenOptions = ({ route }) => ({
     headerShown: false,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelStyle: styles.label,
     tabBarBadgeStyle: styles.badge,
-    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-  };
+    tabBarStyle: STACK_SCREENS[getFocusedRouteNameFromRoute(route)]?.hidesTabBar
+      ? styles.hidden
+      : { height: TAB_BAR_HEIGHT + insets.bottom },
+  });
   return (
     <NavigationContainer theme={createNavigationTheme(colors)} documentTitle={{ enabled: false }}>
-      <Tab.Navigator backBehavior="history" screenOptions={screenOptions}>
+      <Tab.Navigator backBehavior="history" screenOptions={getScreenOptions}>
         {TABS.map(({ name, TabStack, renderIcon }) => {
           const hasBadge = name === 'News' && unreadCount > 0;
           return (
@@ -93,6 +100,7 @@ export default function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   label: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
   badge: {
     fontFamily: FONTS.semibold,

@@ -7,7 +7,7 @@ import { SEARCH_SCREENS } from '../search/searchScreens';
 import { SETTINGS_SCREENS } from '../settings/settingsScreens';
 
 /**
- * The screens that every tab's stack can push, as `{ [name]: { component, options } }`.
+ * The screens that every tab's stack can push, as `{ [name]: { component, options, hidesTabBar } }`.
  * Each stack has them all, so Back always returns to the screen that opened them.
  */
 export const STACK_SCREENS = {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useApp } from '../../app/useApp';
@@ -5,25 +6,38 @@ import { useOpenScreenshotEditor } from '../../screenshot/hooks/useOpenScreensho
 import IconButton from '../../ui/IconButton';
 import { FLOATING_SHADOW, TOUCH_TARGET } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
+import { useMapState } from '../hooks/useMapState';
+import { MAP_TOOLS } from '../mapTools';
 
 /** The floating tool buttons. They scroll when a small screen leaves too little height. */
 export default function MapToolbar() {
   const { map } = useApp();
   const openScreenshotEditor = useOpenScreenshotEditor();
-  const tools = [
-    { icon: 'layers-outline', label: 'Layers', onPress: () => map.openSheet('layers') },
-    { icon: 'map-outline', label: 'Basemap', onPress: () => map.openSheet('basemap') },
-    { icon: 'mci:ruler', label: 'Measure', onPress: () => map.setTool('measure') },
-    { icon: 'camera-outline', label: 'Screenshot', onPress: () => openScreenshotEditor() },
-  ];
+  const pressHandlers = {
+    layers: () => map.openSheet('layers'),
+    basemap: () => map.openSheet('basemap'),
+    measure: () => map.setTool('measure'),
+    screenshot: map.requestScreenshot,
+  };
+
+  // Help requests a screenshot from another tab, so the request waits until the map is showing.
+  const shouldTakeScreenshot = useMapState(
+    (state) => state.isScreenshotRequested && state.isVisible && state.isReady,
+  );
+  useEffect(() => {
+    if (!shouldTakeScreenshot) return;
+    map.resetInterface();
+    openScreenshotEditor();
+  }, [map, shouldTakeScreenshot, openScreenshotEditor]);
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       showsVerticalScrollIndicator={false}
       style={[styles.toolbar, { backgroundColor: useColors().surface }]}
     >
-      {tools.map((tool) => (
-        <IconButton key={tool.label} isPlain {...tool} />
+      {MAP_TOOLS.map(({ id, icon, label }) => (
+        <IconButton key={id} isPlain icon={icon} label={label} onPress={pressHandlers[id]} />
       ))}
     </ScrollView>
   );
