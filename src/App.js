@@ -16,6 +16,7 @@ import FailureScreen from './app/FailureScreen';
 import { AppContext } from './app/useApp';
 import { useStartedApp } from './app/useStartedApp';
 import TabNavigator from './navigation/TabNavigator';
+import ThemeProvider from './ui/ThemeProvider';
 import ToastHost from './ui/ToastHost';
 
 const FONT_ASSETS = {
@@ -40,22 +41,24 @@ export default function App({ services }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <StatusBar style="auto" />
-        {app ? (
-          <AppContext value={app}>
-            <ErrorBoundary onReset={app.map.resetInterface}>
-              <TabNavigator />
-            </ErrorBoundary>
-            <ToastHost />
-          </AppContext>
-        ) : (
-          <FailureScreen
-            title="Fenceline couldn’t start"
-            message="Nothing has been deleted. If your phone is full, free up some space and try again."
-            actionLabel="Try again"
-            onAction={retryStart}
-          />
-        )}
+        <ThemeProvider>
+          <StatusBar style="auto" />
+          {app ? (
+            <AppContext value={app}>
+              <ErrorBoundary onReset={app.map.resetInterface}>
+                <TabNavigator />
+              </ErrorBoundary>
+              <ToastHost />
+            </AppContext>
+          ) : (
+            <FailureScreen
+              title="Fenceline couldn’t start"
+              message="Nothing has been deleted. If your phone is full, free up some space and try again."
+              actionLabel="Try again"
+              onAction={retryStart}
+            />
+          )}
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -11,10 +11,17 @@ export const APP_TARGETS = {
   map: { isOnMap: true, open: (app) => app.map.resetInterface() },
   layers: createSheetTarget('layers'),
   basemap: createSheetTarget('basemap'),
-  position: createSheetTarget('position'),
+
   huntFishList: createSheetTarget('huntFishList'),
   measure: { isOnMap: true, open: (app) => app.map.setTool('measure') },
   screenshot: { isOnMap: true, open: (app) => app.map.requestScreenshot() },
+  position: {
+    isOnMap: true,
+    open(app) {
+      app.map.openSheet('position');
+      app.location.locate();
+    },
+  },
   locate: {
     isOnMap: true,
     open(app) {

@@ -1,8 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { DARK_COLORS, LIGHT_COLORS } from './theme';
+import { LIGHT_COLORS } from './theme';
+
+export const ColorsContext = createContext(LIGHT_COLORS);
 
 /** Returns the colour tokens of the phone's light or dark setting. */
 export function useColors() {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ColorsContext);
 }
