@@ -28,13 +28,14 @@ export function listSearchEntries(records, layerId) {
     .sort((first, second) => second.sizeM - first.sizeM || compareIds(first, second))
     .map((record) => {
       const feature = parseRecord(record);
-      const { title, locality, accessType, category, kind } = feature.properties;
+      const { title, locality, accessType, category, kind, isClosed } = feature.properties;
       return {
         key: createSearchKey(title),
         title,
         locality,
         layerId,
         category: layerId ? (accessType ?? category) : kind,
+        isClosed,
         featureId: layerId ? feature.id : '',
         coordinates: findPosition(feature, record.bbox),
         mergeDistanceM:
@@ -88,7 +89,7 @@ export function createSearchFile(allEntries, localityKinds) {
     entries.filter(({ layerId, category }) => !layerId && localityKinds.includes(category)),
   );
   const [kindTexts, kindIndexes] = encodeDictionary(
-    entries.map(({ layerId, category }) => JSON.stringify({ layerId, category })),
+    entries.map(({ layerId, category, isClosed }) => JSON.stringify({ layerId, category, isClosed })),
   );
   const [localities, localityIndexes] = encodeDictionary(
     entries.map((entry) => entry.locality ?? findLocality(entry)),

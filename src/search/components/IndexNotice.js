@@ -30,7 +30,7 @@ export default function IndexNotice() {
   }
   return (
     <Notice tone="warning" title="Names didn’t download." message={FALLBACK_TEXT}>
-      <Button variant="secondary" label="Retry" onPress={() => layers.synchronize()} />
+      <Button label="Retry" onPress={() => layers.synchronize()} />
     </Notice>
   );
 }

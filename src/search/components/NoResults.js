@@ -43,14 +43,13 @@ export default function NoResults({ text, filter, coordinateProblem, onClearFilt
     return (
       <EmptyState
         icon="search"
-        tone="neutral"
         title="No matches"
         message="Check the spelling, or try one word of the name."
       />
     );
   }
   return (
-    <EmptyState icon="search" tone="neutral" title={`Nothing found in ${filter.label}`}>
+    <EmptyState icon="search" title={`Nothing found in ${filter.label}`}>
       <Button variant="secondary" label="Search everything" onPress={onClearFilter} />
     </EmptyState>
   );

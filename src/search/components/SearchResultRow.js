@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDistance } from '../../format/formatQuantity';
 import { measureDistanceM } from '../../geo/measure';
@@ -8,8 +8,11 @@ import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import { describeResult } from '../services/describeResult';
 
+const STACKED_FONT_SCALE = 1.4;
+
 export default function SearchResultRow({ result, origin, onPress }) {
   const { title, subtitle, markerId, icon, color, tone } = describeResult(result);
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const distance = formatDistance(measureDistanceM(origin, result.coordinates));
   return (
     <Touchable
@@ -25,11 +28,11 @@ export default function SearchResultRow({ result, origin, onPress }) {
         )}
       </View>
       <View style={styles.text}>
-        <View style={styles.heading}>
+        <View style={!isStacked && styles.heading}>
           <Text weight="semibold" style={styles.title}>
             {title}
           </Text>
-          <Text variant="secondary" style={styles.distance}>
+          <Text variant="secondary" isTabular>
             {distance}
           </Text>
         </View>
@@ -45,11 +48,9 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: 8,
   },
   title: { flexShrink: 1 },
-  distance: { fontVariant: ['tabular-nums'] },
 });

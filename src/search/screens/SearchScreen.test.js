@@ -34,6 +34,12 @@ test('opens the pop-up of a stored feature', async () => {
   await waitFor(() => expect(app.map.store.getState().sheet?.params.featureId).toBe(HUT.id));
 });
 
+test('marks a closed hut as closed', async () => {
+  await renderSearch('crow', { indexFile: createSearchIndexJson([{ ...HUT, isClosed: true }]) });
+
+  expect(await screen.findByText('Closed hut')).toBeTruthy();
+});
+
 test('drops a titled pin for a feature that is not stored', async () => {
   const app = await renderSearch('tui');
 

@@ -14,7 +14,7 @@ const PLACE_ICONS = [
   [/reserve|forest|bush|park/i, 'mci:pine-tree'],
 ];
 
-function describeFeature({ layerId, category }) {
+function describeCategory(layerId, category) {
   const { name, icon, color } = getLayerDefinition(layerId) ?? { icon: 'location' };
   const accessType = layerId === 'publicAccess' && getAccessType(category);
   if (accessType) return { kind: accessType.label, icon, color: accessType.outline };
@@ -24,6 +24,11 @@ function describeFeature({ layerId, category }) {
     return { kind: 'Hunting area', icon: 'mci:texture', color: HUNTING_COLOR };
   const style = MARKER_STYLES[category];
   return style ? { kind: style.label, markerId: category } : { kind: name, icon, color };
+}
+
+function describeFeature({ layerId, category, isClosed }) {
+  const closedCategory = layerId === 'tracks' ? 'closed' : `${category}-closed`;
+  return describeCategory(layerId, isClosed ? closedCategory : category);
 }
 
 function describePlaceName({ category }) {
@@ -36,7 +41,7 @@ function describeCoordinates({ coordinates }) {
   return {
     title: formatDecimalDegrees(coordinates),
     kind: isInNewZealand ? 'Drop a pin here' : 'Outside New Zealand. Is a minus sign or S missing?',
-    icon: isInNewZealand ? 'pin' : 'warning-outline',
+    icon: isInNewZealand ? 'location' : 'warning-outline',
     tone: isInNewZealand ? 'accent' : 'warning',
   };
 }
