@@ -5,7 +5,7 @@ const getTitle = (feature) => feature.properties.title;
 const openLayersPanel = (page) => page.getByRole('button', { name: 'Layers', exact: true }).click();
 
 async function dragOpacitySlider(page, phone, fromFraction, toFraction) {
-  const slider = page.getByRole('slider');
+  const slider = page.getByRole('slider', { name: 'Opacity' });
   await slider.hover();
   const { x, y, width, height } = await slider.boundingBox();
   const getPoint = (fraction) => [x + width * fraction, y + height / 2];
