@@ -30,4 +30,4 @@ export const mapLibreNativeModules = {
 };
 
 Object.assign(NativeModules, mapLibreNativeModules);
-Image.resolveAssetSource.mockReturnValue({ uri: 'marker', scale: 3 });
+jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'marker', scale: 3 });

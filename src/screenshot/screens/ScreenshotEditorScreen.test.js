@@ -1,3 +1,4 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
