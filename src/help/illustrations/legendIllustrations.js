@@ -6,7 +6,7 @@ import { describeAccessStatus } from '../../access/services/describeAccessStatus
 import { formatDate } from '../../format/formatDate';
 import { useListedLayers } from '../../layers/hooks/useListedLayers';
 import { MAP_TOOLS } from '../../map/mapTools';
-import LayerLegend from '../../recreation/components/LayerOptions';
+import LayerLegend from '../../recreation/components/LayerLegend';
 import IconTile from '../../ui/IconTile';
 import LegendRow from './LegendRow';
 
