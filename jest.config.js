@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'jsts',
   'cheap-ruler',
   'suncalc',
+  'clipper2-ts',
   'stemmer',
   'marked',
   'd3-array',

@@ -76,6 +76,7 @@ const sourceSchema = z.strictObject({
   file: createListSchema(textSchema),
   crs: z.enum(['WGS84', 'NZTM2000']).default('WGS84'),
   coordinateFields: z.tuple([textSchema, textSchema]).optional(),
+  delimiter: textSchema.default(','),
   idField: textSchema.optional(),
   idPrefix: z.string().default(''),
   exclude: z.array(exclusionSchema).default([]),

@@ -1,5 +1,7 @@
 import { compile } from 'html-to-text';
 
+import { capitalize } from '../../src/format/capitalize';
+
 const MARKUP_PATTERN = /<[a-z/!]|&#?\w+;/i;
 const NULL_TEXT_PATTERN = /^(null|<null>|none|undefined|nan|n\/a|\[\])?$/i;
 const TEMPLATE_FIELD_PATTERN = /\{([^}]+)\}/g;
@@ -13,11 +15,16 @@ const convertHtmlToText = compile({
   ],
 });
 
+const convertToSentenceCase = (text) => capitalize(text.toLowerCase());
+
 const CASE_CONVERTERS = {
+  // Only words in capitals change, so that "McNally" keeps its spelling.
   title: (text) =>
-    text.toLowerCase().replace(/(?<![\p{L}\d'’])\p{L}/gu, (letter) => letter.toUpperCase()),
+    text.replace(/[\p{L}'’]+/gu, (word) =>
+      word === word.toUpperCase() ? convertToSentenceCase(word) : word,
+    ),
   lower: (text) => text.toLowerCase(),
-  sentence: (text) => text.charAt(0).toUpperCase() + text.slice(1).toLowerCase(),
+  sentence: convertToSentenceCase,
 };
 
 /** Returns `value` as plain text without HTML, or `undefined` when it stands for "no value". */

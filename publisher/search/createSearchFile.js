@@ -89,7 +89,9 @@ export function createSearchFile(allEntries, localityKinds) {
     entries.filter(({ layerId, category }) => !layerId && localityKinds.includes(category)),
   );
   const [kindTexts, kindIndexes] = encodeDictionary(
-    entries.map(({ layerId, category, isClosed }) => JSON.stringify({ layerId, category, isClosed })),
+    entries.map(({ layerId, category, isClosed }) =>
+      JSON.stringify({ layerId, category, isClosed }),
+    ),
   );
   const [localities, localityIndexes] = encodeDictionary(
     entries.map((entry) => entry.locality ?? findLocality(entry)),

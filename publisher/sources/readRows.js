@@ -57,9 +57,16 @@ async function* readJson(stream, source) {
   for await (const properties of readJsonValues(stream, '$.*')) yield { properties };
 }
 
-async function* readCsv(stream) {
+async function* readCsv(stream, { delimiter }) {
   const text = (await readText(stream)).replace(/\r\n?/g, '\n');
-  for (const properties of parseCsv(text, CSV_OPTIONS)) yield { properties };
+  let rows;
+  try {
+    rows = parseCsv(text, { ...CSV_OPTIONS, delimiter });
+  } catch (error) {
+    const expectation = `a header on line 1 and the source's delimiter ${JSON.stringify(delimiter)}`;
+    throw new Error(`${error.message}; expected ${expectation}`);
+  }
+  for (const properties of rows) yield { properties };
 }
 
 async function* readGpx(stream) {
@@ -95,7 +102,7 @@ function readZip(filePath, source) {
   }
   const [dataName] = dataNames;
   if (getExtension(dataName) === '.shp') return readShapefile(contentByName);
-  return readStream(Readable.from([contentByName[dataName]]), dataName, source);
+  return getStreamReader(dataName)(Readable.from([contentByName[dataName]]), source);
 }
 
 const STREAM_READERS = {
@@ -105,13 +112,13 @@ const STREAM_READERS = {
   '.gpx': readGpx,
 };
 
-function readStream(stream, fileName, source) {
+function getStreamReader(fileName) {
   const read = STREAM_READERS[getExtension(fileName)];
   if (!read) {
     const extensions = [...Object.keys(STREAM_READERS), '.shp', '.gz', '.zip'];
     throw new Error(`unsupported extension; expected one of ${extensions.join(', ')}`);
   }
-  return read(stream, source);
+  return read;
 }
 
 function readFile(filePath, source) {
@@ -119,10 +126,11 @@ function readFile(filePath, source) {
   const extension = getExtension(filePath);
   if (extension === '.zip') return readZip(filePath, source);
   if (extension === '.shp') return readShapefile(readShapefileParts(filePath));
-  if (extension !== '.gz') return readStream(fs.createReadStream(filePath), filePath, source);
+  if (extension !== '.gz') return getStreamReader(filePath)(fs.createReadStream(filePath), source);
+  const read = getStreamReader(filePath.slice(0, -'.gz'.length));
   // A pipeline error destroys the returned stream, so the reader throws it.
   const stream = pipeline(fs.createReadStream(filePath), createGunzip(), () => {});
-  return readStream(stream, filePath.slice(0, -'.gz'.length), source);
+  return read(stream, source);
 }
 
 /** Yields `{ id?, properties, geometry?, rowNumber }` for each record of a source file. */

@@ -1,9 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Text from './Text';
+import { STACKED_FONT_SCALE } from './theme';
 import { useColors } from './useColors';
-
-const STACKED_FONT_SCALE = 1.4;
 
 /** A label and its value under a divider. It renders nothing for an empty value. */
 export default function FieldRow({ label, value, isTabular }) {

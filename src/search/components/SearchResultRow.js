@@ -5,10 +5,9 @@ import { measureDistanceM } from '../../geo/measure';
 import MarkerBadge from '../../markers/MarkerBadge';
 import IconTile from '../../ui/IconTile';
 import Text from '../../ui/Text';
+import { STACKED_FONT_SCALE } from '../../ui/theme';
 import Touchable from '../../ui/Touchable';
 import { describeResult } from '../services/describeResult';
-
-const STACKED_FONT_SCALE = 1.4;
 
 export default function SearchResultRow({ result, origin, onPress }) {
   const { title, subtitle, markerId, icon, color, tone } = describeResult(result);

@@ -11,7 +11,13 @@ const columnSchema = z.custom(Array.isArray, 'expected an array');
 
 const searchIndexSchema = z.object({
   formatVersion: z.literal(SEARCH_FORMAT_VERSION),
-  kinds: z.array(z.object({ layerId: z.string().nullable(), category: z.string(), isClosed: z.boolean().optional() })),
+  kinds: z.array(
+    z.object({
+      layerId: z.string().nullable(),
+      category: z.string(),
+      isClosed: z.boolean().optional(),
+    }),
+  ),
   localities: z.array(z.string()),
   keys: z.string(),
   titles: columnSchema,
