@@ -77,6 +77,14 @@ describe('a download', () => {
     expect(fixture.listRegions().map(({ state }) => state)).toEqual(['queued', 'downloading']);
   });
 
+  test('counts its tiles in the storage used before it is complete', async () => {
+    await startStalledDownload();
+
+    const { usedByteCount } = await fixture.app.regions.measureStorage();
+
+    expect(usedByteCount).toBeGreaterThan(fixture.app.layers.getRegionDataByteCount());
+  });
+
   test('keeps the screen awake only while it runs', async () => {
     const { records } = fixture.app.services.device;
     await startStalledDownload();

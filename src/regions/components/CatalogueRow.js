@@ -26,7 +26,7 @@ function CatalogueRow({ entry, basemapId, onPress }) {
     <Card isList>
       <ListRow
         title={entry.name}
-        subtitle={[sizeText, entry.description].filter(Boolean).join(' · ')}
+        subtitle={[sizeText, entry.description].filter(Boolean).join('\n')}
         leading={<LocatorMap bbox={entry.bbox} />}
         onPress={() => onPress(entry)}
       />

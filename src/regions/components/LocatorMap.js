@@ -20,7 +20,7 @@ export default function LocatorMap({ bbox }) {
   const [x, y] = project([(longitude + 360) % 360, latitude]);
   return (
     <ThumbnailFrame>
-      <Path d={COASTLINE_PATH} fill={MAP_COLORS.land} stroke={MAP_COLORS.coast} />
+      <Path d={COASTLINE_PATH} fill={MAP_COLORS.land} stroke={MAP_COLORS.inactive} />
       <Circle
         cx={x}
         cy={y}

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../../app/useApp';
 import { formatByteCount, formatCount, formatNumber } from '../../format/formatQuantity';
@@ -45,7 +46,6 @@ function useSuggestedName(bbox) {
 function NameButton({ name, onPress }) {
   return (
     <Touchable label={`Name: ${name}. Rename`} onPress={onPress} style={styles.nameButton}>
-      <Text variant="secondary">Name</Text>
       <Text weight="semibold" style={styles.name}>
         {name}
       </Text>
@@ -58,6 +58,7 @@ function NameButton({ name, onPress }) {
 export default function RegionForm({ settings, initialName, detailLevels, onChange, onQueued }) {
   const { regions, toast } = useApp();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [chosenName, setChosenName] = useState(initialName);
   const [isNaming, setIsNaming] = useState(false);
@@ -80,7 +81,7 @@ export default function RegionForm({ settings, initialName, detailLevels, onChan
   }
 
   return (
-    <View style={[styles.form, { backgroundColor: colors.surface }]}>
+    <View style={[styles.form, { paddingBottom: insets.bottom, backgroundColor: colors.surface }]}>
       <ScrollView contentContainerStyle={styles.content}>
         {refusal ? (
           <Notice tone="danger" {...describeRefusal(refusal)} style={styles.refusal} />
@@ -119,10 +120,16 @@ export default function RegionForm({ settings, initialName, detailLevels, onChan
 
 const styles = StyleSheet.create({
   form: { flex: 1 },
-  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
-  refusal: { marginTop: 4, paddingVertical: 6 },
-  nameButton: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  refusal: { marginTop: 4, marginBottom: -4, paddingVertical: 6 },
+  nameButton: {
+    minHeight: TOUCH_TARGET,
+    marginBottom: -8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  name: { flexShrink: 1, fontSize: 18, lineHeight: 24 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

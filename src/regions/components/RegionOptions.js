@@ -10,9 +10,23 @@ const BASEMAP_OPTIONS = BASEMAPS.filter((basemap) => !basemap.onlineOnly).map((b
 }));
 
 const TILESET_NOTES = {
-  vector: 'One download gives you Topographic and Default',
+  vector: 'Includes Topographic and Default',
   imagery: 'Aerial photos, without labels',
 };
+
+function Option({ label, note, ...controlProps }) {
+  return (
+    <View style={styles.option}>
+      <View style={styles.heading}>
+        <Text variant="secondary" weight="semibold" color="text">
+          {label}
+        </Text>
+        <Text variant="secondary">{note}</Text>
+      </View>
+      <SegmentedControl label={label} {...controlProps} />
+    </View>
+  );
+}
 
 /** The detail and basemap of a new region. Online-only basemaps are not offered. */
 export default function RegionOptions({ settings, detailLevels, onChange }) {
@@ -20,26 +34,30 @@ export default function RegionOptions({ settings, detailLevels, onChange }) {
   const { summary } = detailLevels.find((level) => level.maxZoom === maxZoom);
   return (
     <>
-      <View style={styles.option}>
-        <SegmentedControl
-          label="Detail"
-          options={detailLevels.map((level) => ({ value: level.maxZoom, label: level.label }))}
-          value={maxZoom}
-          onChange={(value) => onChange({ maxZoom: value })}
-        />
-        <Text variant="secondary">{`${summary} · Zoom ${minZoom}–${maxZoom}`}</Text>
-      </View>
-      <View style={styles.option}>
-        <SegmentedControl
-          label="Basemap"
-          options={BASEMAP_OPTIONS}
-          value={basemapId}
-          onChange={(value) => onChange({ basemapId: value })}
-        />
-        <Text variant="secondary">{TILESET_NOTES[getBasemap(basemapId).tilesetId]}</Text>
-      </View>
+      <Option
+        label="Detail"
+        note={`${summary} · Zoom ${minZoom}–${maxZoom}`}
+        options={detailLevels.map((level) => ({ value: level.maxZoom, label: level.label }))}
+        value={maxZoom}
+        onChange={(value) => onChange({ maxZoom: value })}
+      />
+      <Option
+        label="Basemap"
+        note={TILESET_NOTES[getBasemap(basemapId).tilesetId]}
+        options={BASEMAP_OPTIONS}
+        value={basemapId}
+        onChange={(value) => onChange({ basemapId: value })}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ option: { gap: 4 } });
+const styles = StyleSheet.create({
+  option: { gap: 6 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

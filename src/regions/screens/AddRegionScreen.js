@@ -65,6 +65,7 @@ export default function AddRegionScreen() {
     <View style={styles.header}>
       {!isOnline && (
         <Notice
+          tone="accent"
           icon="cloud-offline-outline"
           message="You’re offline. A region you add now downloads when you’re back online."
         />

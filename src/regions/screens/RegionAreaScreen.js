@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../../app/useApp';
 import BaseMap from '../../basemaps/components/BaseMap';
@@ -18,7 +19,10 @@ import {
   moveCorner,
 } from '../services/selectionGeometry';
 
-const FORM_HEIGHT = 288;
+// At the default text size. With larger text or a small phone, the form scrolls.
+const HEADER_HEIGHT = 64;
+const FORM_HEIGHT = 300;
+const MIN_MAP_FRACTION = 0.42;
 
 function AreaEditor({ preset, size }) {
   const { map } = useApp();
@@ -82,26 +86,20 @@ function AreaEditor({ preset, size }) {
 /** Chooses a rectangle and downloads it. Optional params: `bbox`, `name`, `minZoom`, `maxZoom`. */
 export default function RegionAreaScreen() {
   const { params = {} } = useRoute();
-  const [mapSize, setMapSize] = useState(null);
-
-  // The first layout fixes the map's size, so that the keyboard cannot change the selection.
-  function measureMap({ nativeEvent: { layout } }) {
-    if (mapSize || layout.height === 0) return;
-    const height = Math.max(layout.height * 0.45, layout.height - FORM_HEIGHT);
-    setMapSize({ width: layout.width, height });
-  }
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bodyHeight = height - insets.top - insets.bottom - HEADER_HEIGHT;
+  const mapHeight = Math.max(bodyHeight * MIN_MAP_FRACTION, bodyHeight - FORM_HEIGHT);
+  const mapSize = useMemo(() => ({ width, height: mapHeight }), [width, mapHeight]);
 
   return (
     <Screen title="Choose an area" hasBackButton isScrollable={false}>
-      <View testID="region-area" style={styles.body} onLayout={measureMap}>
-        {mapSize && <AreaEditor preset={params} size={mapSize} />}
-      </View>
+      <AreaEditor preset={params} size={mapSize} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   map: { overflow: 'hidden' },
   credits: { position: 'absolute', left: 8, right: 8, bottom: 4 },
 });

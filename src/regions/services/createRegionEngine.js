@@ -30,16 +30,10 @@ export async function createRegionEngine(app) {
     }
   }
 
-  /** Returns `{ usedByteCount, freeByteCount }`. Unfinished downloads count by their estimate. */
+  /** Returns `{ usedByteCount, freeByteCount }`. A file that regions share is counted once. */
   async function measureStorage() {
-    const unfinishedByteCount = repository
-      .listRegions()
-      .filter((region) => !region.completedAt)
-      .reduce((sum, region) => sum + region.byteCount * repository.getProgress(region.id), 0);
-    const storedByteCount =
-      (await repository.getTileByteCount()) + app.layers.getRegionDataByteCount();
     return {
-      usedByteCount: storedByteCount + unfinishedByteCount,
+      usedByteCount: (await repository.getTileByteCount()) + app.layers.getRegionDataByteCount(),
       freeByteCount: await files.getFreeBytes(),
     };
   }

@@ -130,6 +130,13 @@ export async function createRegionRepository(database) {
         await transaction.run('DELETE FROM tile_columns WHERE byte_count = 0');
       }),
 
+    addColumnByteCounts: (byteCountsByDirectory) =>
+      database.run(
+        `INSERT INTO tile_columns SELECT key, value FROM json_each(?) WHERE true
+         ON CONFLICT (directory) DO UPDATE SET byte_count = byte_count + excluded.byte_count`,
+        [JSON.stringify(byteCountsByDirectory)],
+      ),
+
     async getTileByteCount() {
       return (await database.getFirst('SELECT total(byte_count) AS sum FROM tile_columns')).sum;
     },

@@ -3,9 +3,9 @@ export const DEFAULT_MIN_ZOOM = 10;
 export const DEFAULT_MAX_ZOOM = 14;
 
 const DETAIL_LEVELS = [
-  { maxZoom: 12, label: 'Overview', summary: 'Ranges, rivers and main roads' },
-  { maxZoom: 14, label: 'Standard', summary: 'Streams, contours and back roads' },
-  { maxZoom: 16, label: 'Full', summary: 'The sharpest view close up' },
+  { maxZoom: 12, label: 'Overview', summary: 'Ranges and main roads' },
+  { maxZoom: 14, label: 'Standard', summary: 'Streams and back roads' },
+  { maxZoom: 16, label: 'Full', summary: 'Sharpest close up' },
 ];
 
 /**

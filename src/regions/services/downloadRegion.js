@@ -1,42 +1,10 @@
+import { createProgressTracker } from './createProgressTracker';
 import { createRequestRunner } from './createRequestRunner';
 import { createThumbnail } from './createThumbnail';
 import { DownloadError } from './downloadErrors';
 import { downloadTiles } from './downloadTiles';
-import { TILE_BYTE_COUNT } from './estimateRegion';
 import { isUsable } from './regionStates';
-import { countTiles } from './regionTiles';
 import { measureTiles } from './storedTiles';
-
-// The last per cent is the check that every file is stored.
-const MAX_TRANSFER_PERCENT = 99;
-
-/** Saves progress in whole per cent. It never decreases, so a resumed download shows no restart. */
-function createProgressTracker(repository, region) {
-  const tileByteCount = countTiles(region) * TILE_BYTE_COUNT;
-  let layerProgress = { storedByteCount: 0, byteCount: 0 };
-  let storedTileCount = 0;
-
-  function saveProgress() {
-    const storedByteCount = layerProgress.storedByteCount + storedTileCount * TILE_BYTE_COUNT;
-    const fraction = storedByteCount / (layerProgress.byteCount + tileByteCount);
-    const progress = Math.min(MAX_TRANSFER_PERCENT, Math.floor(fraction * 100)) / 100;
-    if (progress <= repository.getProgress(region.id)) return;
-    repository
-      .saveProgress(region.id, progress)
-      .catch((error) => console.warn(`Saving progress ${progress} failed: ${error.message}`));
-  }
-
-  return {
-    setLayerProgress(progress) {
-      layerProgress = progress;
-      saveProgress();
-    },
-    addStoredTiles(tileCount) {
-      storedTileCount += tileCount;
-      saveProgress();
-    },
-  };
-}
 
 /** Stores the layer data, its thumbnail and the search index; returns the layer data's size. */
 async function storeLayerData(app, repository, region, { runRequest, signal, onProgress }) {
@@ -78,7 +46,7 @@ export async function downloadRegion(app, repository, region, { controller, onRa
     runRequest: runProviderRequest,
     controller,
     shouldRefresh: isUsable(region),
-    onTilesStored: progress.addStoredTiles,
+    progress,
   });
 
   const tiles = await measureTiles(app.services.files, coverage, signal);

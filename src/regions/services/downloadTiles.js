@@ -17,14 +17,14 @@ async function listCurrentFileNames(files, directory, shouldRefresh) {
   return entries.filter((entry) => entry.modifiedAt >= minModifiedAt).map((entry) => entry.name);
 }
 
-async function* iteratePendingTiles(files, region, { shouldRefresh, signal, onTilesStored }) {
+async function* iteratePendingTiles(files, region, { shouldRefresh, signal, progress }) {
   const yieldIfDue = createTimeSlicer(signal);
   for (const { directory, tiles } of iterateColumns(region)) {
     await yieldIfDue();
     const currentNames = new Set(await listCurrentFileNames(files, directory, shouldRefresh));
     const pendingTiles = tiles.filter((tile) => !currentNames.has(tile.fileName));
-    onTilesStored(tiles.length - pendingTiles.length);
-    yield* pendingTiles;
+    progress.addExistingTiles(tiles.length - pendingTiles.length);
+    yield* pendingTiles.map((tile) => ({ ...tile, directory }));
   }
 }
 
@@ -42,12 +42,11 @@ async function fetchTile(fetch, tilesetId, url, signal) {
  * are the only record of what is stored, so a download resumes after any interruption.
  *
  * The first error aborts `controller`. The promise settles only after the last write has ended.
- * `onTilesStored(tileCount)` also counts the tiles that were already stored.
  */
 export async function downloadTiles({ fetch, files }, region, options) {
-  const { tileUrlTemplate, runRequest, controller, shouldRefresh, onTilesStored } = options;
+  const { tileUrlTemplate, runRequest, controller, shouldRefresh, progress } = options;
   const { signal } = controller;
-  const pendingTiles = iteratePendingTiles(files, region, { shouldRefresh, signal, onTilesStored });
+  const pendingTiles = iteratePendingTiles(files, region, { shouldRefresh, signal, progress });
   let firstError = null;
 
   async function storePendingTiles() {
@@ -55,7 +54,7 @@ export async function downloadTiles({ fetch, files }, region, options) {
       const url = fillTileTemplate(tileUrlTemplate, next.value);
       const bytes = await runRequest(() => fetchTile(fetch, region.tilesetId, url, signal));
       await files.writeBytes(next.value.path, bytes);
-      onTilesStored(1);
+      progress.addWrittenTile(next.value.directory, bytes.length);
     }
   }
 
