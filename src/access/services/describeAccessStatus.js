@@ -27,16 +27,16 @@ function describeInside({ nearestAccessType, boundaryDistanceM }, isUserPosition
 function describeNearBoundary(accessStatus) {
   const { label, phrase, hasConditions } = getAccessType(accessStatus.nearestAccessType);
   const conditionsText = hasConditions ? ' · Conditions apply' : '';
-  const accessText =
-    accessStatus.accessTypes.length > 0
-      ? `${label} here, edge ${formatEdgeOffset(accessStatus)}`
-      : `${label} ${formatEdgeOffset(accessStatus)}`;
+  const isMappedInside = accessStatus.accessTypes.length > 0;
+  const accessText = isMappedInside
+    ? `${label} here, edge ${formatEdgeOffset(accessStatus)}`
+    : `${label} ${formatEdgeOffset(accessStatus)}`;
   return {
     tone: 'warning',
     icon: 'help',
     title: 'Too close to the edge to be sure',
     detail: accessText + conditionsText,
-    label: `Near the edge of ${phrase}`,
+    label: isMappedInside ? `${label}, near its edge` : `Near the edge of ${phrase}`,
     help: { articleId: 'boundary-accuracy', label: 'How accurate are the boundaries?' },
   };
 }
