@@ -41,6 +41,6 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
-  { files: ['e2e/support/fixtures.js'], rules: { 'no-empty-pattern': 'off' } },
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -1,6 +1,8 @@
 import { INITIAL_CAMERA, LANDMARKS } from '../dev/sampleDistrict/landmarks';
 import { expect, test } from './support/fixtures';
 
+const THUMB_WIDTH = 20;
+
 const getTitle = (feature) => feature.properties.title;
 const openLayersPanel = (page) => page.getByRole('button', { name: 'Layers', exact: true }).click();
 
@@ -8,7 +10,10 @@ async function dragOpacitySlider(page, phone, fromFraction, toFraction) {
   const slider = page.getByRole('slider', { name: 'Opacity' });
   await slider.hover();
   const { x, y, width, height } = await slider.boundingBox();
-  const getPoint = (fraction) => [x + width * fraction, y + height / 2];
+  const getPoint = (fraction) => [
+    x + THUMB_WIDTH / 2 + (width - THUMB_WIDTH) * fraction,
+    y + height / 2,
+  ];
   await phone.map.dragPoint(getPoint(fromFraction), getPoint(toFraction));
 }
 
@@ -31,9 +36,9 @@ test('says that detail is missing offline, and fetches it on reconnection', asyn
   phone,
 }) => {
   const { center } = INITIAL_CAMERA;
-  const notice = page.getByText('Access land here isn’t fully downloaded');
+  const notice = page.getByText('Access land not fully downloaded');
   await phone.open({ camera: { center, zoom: 5 } });
-  await expect(page.getByText('Simplified. Zoom in for all access land.')).toBeVisible();
+  await expect(page.getByText('Simplified. Some areas lack data.')).toBeVisible();
   await phone.goOffline();
 
   await phone.map.moveCamera({ center, zoom: 13 });

@@ -13,7 +13,7 @@ import OpacitySlider from './OpacitySlider';
 
 function selectCopyMessage({ layers, isSynchronizing, failedLayerIds }, layerId) {
   if (layers[layerId].version === 0) {
-    return isSynchronizing ? 'Downloading…' : 'Not on this phone yet. It downloads when it can.';
+    return isSynchronizing ? 'Downloading…' : 'Not on this phone yet';
   }
   return failedLayerIds.includes(layerId) ? 'Couldn’t be updated. Showing your saved copy.' : null;
 }

@@ -4,11 +4,12 @@ const warn = (icon, message, action) => ({ tone: 'warning', icon, message, actio
 const ACCESS_NOTICES = {
   loading: { isBusy: true, message: 'Loading access land…' },
   notStored: warn('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
-  partlyStored: warn('alert-circle-outline', 'Access land here isn’t fully downloaded', 'retry'),
+  partlyStored: warn('alert-circle-outline', 'Access land not fully downloaded', 'retry'),
   notListed: warn('alert-circle-outline', 'Access land isn’t available just now'),
   notCovered: warn('help-circle-outline', 'No access data for this area'),
-  partlyCovered: warn('help-circle-outline', 'No access data for part of this area'),
-  generalised: { icon: 'search-outline', message: 'Simplified. Zoom in for all access land.' },
+  partlyCovered: warn('help-circle-outline', 'Access data is incomplete here'),
+  generalisedWithGaps: { icon: 'search-outline', message: 'Simplified. Some areas lack data.' },
+  generalised: { icon: 'search-outline', message: 'Simplified. Zoom in for detail.' },
 };
 
 const SECONDARY_LAYER_NOUNS = {
@@ -39,6 +40,6 @@ export function chooseDataNotice(statusByLayerId, preferences) {
     (id) => preferences.enabled[id] && ['partlyStored', 'notStored'].includes(statusByLayerId[id]),
   );
   if (!layerId) return null;
-  const message = `${SECONDARY_LAYER_NOUNS[layerId]} here aren’t fully downloaded`;
+  const message = `${SECONDARY_LAYER_NOUNS[layerId]} not fully downloaded`;
   return { icon: 'information-circle-outline', message, action: 'retry' };
 }

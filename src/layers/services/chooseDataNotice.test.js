@@ -14,11 +14,12 @@ test('says nothing about a complete, unfiltered view', () => {
 test.each([
   ['loading', 'Loading access land…'],
   ['notStored', 'Access land isn’t on this phone yet'],
-  ['partlyStored', 'Access land here isn’t fully downloaded'],
+  ['partlyStored', 'Access land not fully downloaded'],
   ['notListed', 'Access land isn’t available just now'],
   ['notCovered', 'No access data for this area'],
-  ['partlyCovered', 'No access data for part of this area'],
-  ['generalised', 'Simplified. Zoom in for all access land.'],
+  ['partlyCovered', 'Access data is incomplete here'],
+  ['generalisedWithGaps', 'Simplified. Some areas lack data.'],
+  ['generalised', 'Simplified. Zoom in for detail.'],
 ])('explains access land that is %s', (publicAccess, expectedMessage) => {
   expect(chooseDataNotice({ publicAccess }, PREFERENCES).message).toBe(expectedMessage);
 });
@@ -40,5 +41,5 @@ test('puts missing data before a filter', () => {
 test('names another layer that is incomplete', () => {
   const notice = chooseDataNotice({ ...COMPLETE, tracks: 'partlyStored' }, PREFERENCES);
 
-  expect(notice.message).toBe('Tracks here aren’t fully downloaded');
+  expect(notice.message).toBe('Tracks not fully downloaded');
 });

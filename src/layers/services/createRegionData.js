@@ -113,10 +113,9 @@ export function createRegionData({ cache, sync }) {
     const isSuperseded = () =>
       JSON.stringify(createClaim(getContents(), bbox).layerVersions) !==
       JSON.stringify(claim.layerVersions);
-    await cache.updateClaims(ownerId, (claims) => [
-      ...listCommittedClaims(claims),
-      { ...claim, isPending: true },
-    ]);
+    const updateClaims = (updateOwnClaims) =>
+      runAbortable(() => cache.updateClaims(ownerId, updateOwnClaims), options.signal);
+    await updateClaims((claims) => [...listCommittedClaims(claims), { ...claim, isPending: true }]);
     let byteCount;
     try {
       byteCount = await storePartitions(listClaimedPartitions(getContents(), claim), options);
@@ -127,7 +126,7 @@ export function createRegionData({ cache, sync }) {
     if (byteCount === undefined || !isClaimStored(claim)) {
       return storeRegionData(ownerId, bbox, options);
     }
-    await cache.updateClaims(ownerId, () => [{ ...claim, isPending: false }]);
+    await updateClaims(() => [{ ...claim, isPending: false }]);
     return { layerVersions: claim.layerVersions, byteCount };
   }
 

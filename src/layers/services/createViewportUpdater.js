@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { LAYER_IDS } from '../layerDefinitions';
+import { getSourceKey } from './createSourceWriter';
 import { getViewBboxes } from './getViewBboxes';
 import { getViewStatus } from './getViewStatus';
 import { listMissingFiles } from './selectLayerFiles';
@@ -40,12 +41,17 @@ export function createViewportUpdater({ cache, sync, partitionQueue, sourceWrite
   }
 
   async function updateLayer(layerId) {
-    const status = getViewStatus(cache.store.getState(), layerId, view, {
-      isSynchronizing: sync.store.getState().isSynchronizing,
-      canRequest: partitionQueue.canRequest,
-    });
+    // The status must describe what was drawn, not what has been stored since.
+    const contents = cache.store.getState();
+    const { isSynchronizing } = sync.store.getState();
+    const drawnView = view;
     try {
-      await sourceWriter.writeLayerSources(layerId, view);
+      await sourceWriter.writeLayerSources(layerId, drawnView);
+      const status = getViewStatus(contents, layerId, drawnView, {
+        isSynchronizing,
+        canRequest: partitionQueue.canRequest,
+        hasShapes: Boolean(sourceWriter.store.getState()[getSourceKey(layerId, 'polygon')]),
+      });
       store.setState({ [layerId]: status });
     } catch (error) {
       console.warn(`Drawing layer "${layerId}" failed: ${error.message}`);

@@ -62,7 +62,16 @@ describe('choice of level', () => {
     expect(getStatus()).toBe('partlyStored');
   });
 
-  test('reports a view outside the coverage', async () => {
+  test('reports parcels outside the coverage as incomplete', async () => {
+    publishPartitionedAccess(fileStore, { coverage: [WEST_BBOX] });
+    await layers.synchronize();
+
+    await layers.showViewport(EAST_VIEW);
+
+    expect(getStatus()).toBe('partlyCovered');
+  });
+
+  test('reports an empty view outside the coverage', async () => {
     publishPartitionedAccess(fileStore, { coverage: [WEST_BBOX] });
     await layers.synchronize();
 

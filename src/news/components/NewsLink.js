@@ -6,8 +6,9 @@ import Button from '../../ui/Button';
 export default function NewsLink({ item }) {
   const isOnline = useIsOnline();
   const openWebPage = useOpenWebPage();
-  const action = item.kind === 'survey' ? 'Take the survey' : 'Read more';
-  const label = isOnline ? action : `${action} (needs a connection)`;
+  const isSurvey = item.kind === 'survey';
+  const action = isSurvey ? 'Take the survey' : 'Read more';
+  const label = isOnline ? action : `${isSurvey ? 'Survey' : 'Link'} needs a connection`;
   return (
     <Button
       variant="secondary"

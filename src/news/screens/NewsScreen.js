@@ -70,7 +70,11 @@ export default function NewsScreen() {
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         ListHeaderComponent={
           isShowingSavedNews ? (
-            <Notice icon="cloud-offline-outline" message="Showing saved news" />
+            <Notice
+              icon="cloud-offline-outline"
+              message="Showing saved news"
+              style={{ backgroundColor: colors.surface }}
+            />
           ) : null
         }
         ListEmptyComponent={

@@ -124,6 +124,6 @@ describe('a survey link', () => {
   test('is disabled offline', () => {
     act(() => app.connectivity.store.setState({ isOnline: false }));
 
-    expect(screen.getByRole('button', { name: /Take the survey/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /Survey needs a connection/ })).toBeDisabled();
   });
 });

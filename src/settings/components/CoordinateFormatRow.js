@@ -7,7 +7,7 @@ import ListRow from '../../ui/ListRow';
 import SegmentedControl from '../../ui/SegmentedControl';
 
 const OPTIONS = [
-  { value: 'decimal', label: 'Decimal degrees' },
+  { value: 'decimal', label: 'Decimal' },
   { value: 'nztm', label: 'NZTM' },
 ];
 

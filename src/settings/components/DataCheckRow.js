@@ -12,7 +12,8 @@ function describeLastCheck({ isSynchronizing, lastManifestAt }) {
   if (!lastManifestAt) return 'Not checked yet';
   const date = new Date(lastManifestAt);
   const time = formatClockTime(date.getHours(), date.getMinutes());
-  return `Last checked ${formatDate(lastManifestAt)}, ${time}`;
+  const hasYear = date.getFullYear() !== new Date().getFullYear();
+  return `Last checked ${formatDate(lastManifestAt, { hasYear })}, ${time}`;
 }
 
 function describeResult({ fileStoreFault, failedLayerIds }) {

@@ -34,7 +34,7 @@ test('shows the time of a check that the user asks for', async () => {
 
   await pressButton('Check for new data');
 
-  expect(await screen.findByText(/^Last checked \d+ \w+ \d{4}, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last checked \d+ \w+, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
 });
 
 describe('the photo cache', () => {
