@@ -23,7 +23,7 @@ export default function CameraDriver() {
     const hasSheet = Boolean(sheet || tool);
     if (!cameraTarget || !canMove || (hasSheet && sheetHeight === 0)) return;
     const [top, bottom] = hasSheet
-      ? [topInset + SHEET_PADDING, sheetHeight + SHEET_PADDING]
+      ? [topInset + (tool ? CONTROLS_PADDING : SHEET_PADDING), sheetHeight + SHEET_PADDING]
       : [CONTROLS_PADDING, CONTROLS_PADDING];
     const padding = { top, bottom, left: SIDE_PADDING, right: SIDE_PADDING };
     const camera = getCameraForTarget(cameraTarget, { viewport, size, padding });

@@ -41,7 +41,7 @@ function EditButtons({ shape }) {
     <>
       {shape.vertices.length >= MIN_CLOSED_VERTEX_COUNT && (
         <IconButton
-          icon={shape.closed ? 'mci:vector-polyline' : 'mci:vector-polygon'}
+          icon={shape.closed ? 'mci:chart-line-variant' : 'mci:pentagon-outline'}
           label={shape.closed ? 'Open the shape' : 'Close the shape'}
           onPress={drawing.toggleClosed}
         />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useApp } from '../../app/useApp';
-import { containsPoint, getCoordinatesBbox } from '../../geo/bbox';
+import { containsPoint } from '../../geo/bbox';
 import ConfirmDialog from '../../ui/ConfirmDialog';
 import NameDialog from '../../ui/NameDialog';
 import { useDrawingInput } from '../hooks/useDrawingInput';
@@ -16,7 +16,7 @@ function revealDrawing({ routes, map }) {
   const { vertices } = routes.drawing.store.getState().shape;
   const { bbox } = map.store.getState().viewport;
   if (vertices.length === 0 || vertices.some((vertex) => containsPoint(bbox, vertex))) return;
-  map.showBounds(getCoordinatesBbox(vertices));
+  map.showBounds(routes.drawing.getBbox());
 }
 
 /** The measure tool, shown over the map in place of its controls. */
@@ -30,7 +30,7 @@ export default function MeasureTool() {
   const closeDialog = () => setDialogType(null);
 
   useDrawingInput(setSelectedIndex);
-  useEffect(() => revealDrawing(app), [app, drawing.routeId, drawing.name]);
+  useEffect(() => revealDrawing(app), [app]);
 
   function discardAndClose() {
     routes.drawing.resetDrawing();

@@ -39,6 +39,7 @@ function RouteDetails({ route }) {
   return (
     <>
       <Sheet
+        restingFraction={0.5}
         eyebrow={
           <Text variant="secondary" weight="medium" maxFontSizeMultiplier={1.4}>
             {(route.visible ? labels : [...labels, 'Hidden']).join(' · ')}

@@ -8,9 +8,9 @@ import { useMapState } from '../../map/hooks/useMapState';
 import {
   addVertexOrWarn,
   createDrawingInput,
-  listVertexPoints,
+  listCurrentHandles,
 } from '../services/createDrawingInput';
-import { findNearestPointIndex } from '../services/screenPoints';
+import { findNearestHandle } from '../services/vertexHandles';
 import { useDrawingState } from './useDrawingState';
 import { GRAB_RADIUS, useVertexGesture } from './useVertexGesture';
 
@@ -20,21 +20,21 @@ export function useDrawingInput(onSelectVertex) {
   const shape = useDrawingState((state) => state.shape);
   const viewport = useMapState((state) => state.viewport);
   const size = useMapState((state) => state.size);
-  const vertexPoints = useSharedValue([]);
+  const handles = useSharedValue([]);
 
   useEffect(() => {
-    vertexPoints.set(listVertexPoints(app));
-    // The points are out of date from the first movement until the viewport settles.
-    return app.map.subscribeToMove(() => vertexPoints.set([]));
-  }, [app, vertexPoints, shape, viewport, size]);
+    handles.set(listCurrentHandles(app));
+    // The handles are out of date from the first movement until the viewport settles.
+    return app.map.subscribeToMove(() => handles.set([]));
+  }, [app, handles, shape, viewport, size]);
 
-  const handlers = useMemo(() => createDrawingInput(app, onSelectVertex), [app, onSelectVertex]);
-  useMapPanGesture(useVertexGesture(vertexPoints, handlers));
+  const input = useMemo(() => createDrawingInput(app, onSelectVertex), [app, onSelectVertex]);
+  useMapPanGesture(useVertexGesture(handles, input));
 
   useMapPressOverride(
     useCallback(
       ({ coordinates, point }) => {
-        const isGestureTap = findNearestPointIndex(listVertexPoints(app), point, GRAB_RADIUS) >= 0;
+        const isGestureTap = findNearestHandle(listCurrentHandles(app), point, GRAB_RADIUS);
         if (!isGestureTap) addVertexOrWarn(app, coordinates);
       },
       [app],

@@ -32,6 +32,7 @@ export function useRouteActions() {
       else if (routes.drawing.store.getState().routeId !== route.id)
         await routes.editRoute(route.id);
       map.setTool('measure');
+      map.showBounds(routes.drawing.getBbox() ?? route.bbox);
       showMap();
     }, 'That route couldn’t be opened. Try again.');
   }

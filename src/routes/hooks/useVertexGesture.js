@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { findNearestPointIndex } from '../services/screenPoints';
+import { findNearestHandle } from '../services/vertexHandles';
 
 /** A touch this close to a vertex belongs to the gesture and never reaches the map. */
 export const GRAB_RADIUS = 24;
@@ -11,31 +11,29 @@ export const GRAB_RADIUS = 24;
 const DRAG_THRESHOLD = 6;
 
 /**
- * Returns a gesture that claims a touch on one of `vertexPoints` (a shared value of screen points)
+ * Returns a gesture that claims a touch on one of `handles` (a shared value of `listHandles`)
  * as it lands. The hit test runs on the UI thread, so the map never starts to pan.
- * The memoised `handlers` run on the JavaScript thread: `onGrab()`, then either `onTap(point)` or
- * `onDrag(index, point)` and `onDrop()`, and finally, even when cancelled, `onRelease()`.
+ * The callbacks of the memoised `input` run on the JavaScript thread: `onGrab()`, then either
+ * `onTap(point)` or `onDrag(index, point)` and `onDrop()`, and always `onRelease()` last.
  */
-export function useVertexGesture(vertexPoints, handlers) {
+export function useVertexGesture(handles, input) {
   const grab = useSharedValue(null);
 
   // A gesture that is detached in mid-drag is never finalised.
-  useEffect(() => handlers.onRelease, [handlers]);
+  useEffect(() => input.onRelease, [input]);
 
   return useMemo(() => {
-    const { onGrab, onTap, onDrag, onDrop, onRelease } = handlers;
+    const { onGrab, onTap, onDrag, onDrop, onRelease } = input;
     return Gesture.Manual()
-      .withTestId('vertex-gesture')
       .onTouchesDown(({ changedTouches: [{ id, x, y }] }, stateManager) => {
         'worklet';
         if (grab.get()) return;
-        const points = vertexPoints.get();
-        const index = findNearestPointIndex(points, [x, y], GRAB_RADIUS);
-        if (index === -1) {
+        const handle = findNearestHandle(handles.get(), [x, y], GRAB_RADIUS);
+        if (!handle) {
           stateManager.fail();
           return;
         }
-        grab.set({ touchId: id, x, y, index, vertexPoint: points[index], isDragging: false });
+        grab.set({ touchId: id, x, y, handle, isDragging: false });
         stateManager.begin();
         stateManager.activate();
         scheduleOnRN(onGrab);
@@ -49,8 +47,8 @@ export function useVertexGesture(vertexPoints, handlers) {
         const deltaY = touch.y - start.y;
         if (!start.isDragging && Math.hypot(deltaX, deltaY) < DRAG_THRESHOLD) return;
         grab.set({ ...start, isDragging: true });
-        const point = [start.vertexPoint[0] + deltaX, start.vertexPoint[1] + deltaY];
-        scheduleOnRN(onDrag, start.index, point);
+        const point = [start.handle.x + deltaX, start.handle.y + deltaY];
+        scheduleOnRN(onDrag, start.handle.index, point);
       })
       .onTouchesUp(({ changedTouches }, stateManager) => {
         'worklet';
@@ -70,5 +68,5 @@ export function useVertexGesture(vertexPoints, handlers) {
         grab.set(null);
         scheduleOnRN(onRelease);
       });
-  }, [grab, vertexPoints, handlers]);
+  }, [grab, handles, input]);
 }

@@ -11,24 +11,26 @@ import { useRouteAccess } from '../hooks/useRouteAccess';
 import { useRouteLines } from '../hooks/useRouteLines';
 import { createDragFeatures, createShapeFeatures } from '../services/drawingFeatures';
 import { listNearbyRouteIds } from '../services/listNearbyRouteIds';
+import { listHandleIndexes } from '../services/vertexHandles';
 import { createDrawingLayers, STRETCH_LAYERS } from './routeLayerStyles';
 import SavedRouteLayers from './SavedRouteLayers';
 
-const DENSE_VERTEX_COUNT = 60;
 const SHAPE_LAYERS = createDrawingLayers('drawing', 6);
-const DENSE_SHAPE_LAYERS = createDrawingLayers('drawing', 3.5);
 const DRAG_LAYERS = createDrawingLayers('drawing-drag', 10);
 
 function ShapeLayers() {
-  const isMeasuring = useMapState((state) => state.tool === 'measure');
+  const zoom = useMapState(({ tool, viewport }) => (tool === 'measure' ? viewport.zoom : null));
   const shape = useDrawingState((state) => state.shape);
   const dragIndex = useDrawingSession((state) => state.drag?.index ?? null);
-  const data = useMemo(
-    () => (isMeasuring ? createShapeFeatures(shape, dragIndex) : EMPTY_COLLECTION),
-    [isMeasuring, shape, dragIndex],
+  const handleIndexes = useMemo(
+    () => (zoom === null ? null : listHandleIndexes(shape.vertices, zoom)),
+    [shape, zoom],
   );
-  const layers = shape.vertices.length > DENSE_VERTEX_COUNT ? DENSE_SHAPE_LAYERS : SHAPE_LAYERS;
-  return <MapSource id="drawing" data={data} layers={layers} />;
+  const data = useMemo(
+    () => (handleIndexes ? createShapeFeatures(shape, handleIndexes, dragIndex) : EMPTY_COLLECTION),
+    [shape, handleIndexes, dragIndex],
+  );
+  return <MapSource id="drawing" data={data} layers={SHAPE_LAYERS} />;
 }
 
 function DragLayers() {

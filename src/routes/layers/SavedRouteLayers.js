@@ -33,7 +33,8 @@ export default function SavedRouteLayers() {
   const uri = useStore(routes.mapFileStore, (state) => state.uri);
   const excludedIds = useExcludedRouteIds();
   const layers = useMemo(() => {
-    const filter = ['!', ['in', ['get', 'routeId'], ['literal', excludedIds]]];
+    // The empty id matches no route; it keeps the list non-empty, as a native filter expects.
+    const filter = ['!', ['in', ['get', 'routeId'], ['literal', ['', ...excludedIds]]]];
     return createUncheckedLineLayers('saved-routes', filter);
   }, [excludedIds]);
 

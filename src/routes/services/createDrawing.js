@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { createPersistedStore } from '../../app/createPersistedStore';
+import { getCoordinatesBbox } from '../../geo/bbox';
 import { roundPosition } from '../../geo/positions';
 import { MAX_VERTEX_COUNT, MIN_CLOSED_VERTEX_COUNT } from './routeGeometry';
 
@@ -94,6 +95,7 @@ export async function createDrawing(keyValueStorage) {
   return {
     store,
     sessionStore,
+    getBbox: () => (getShape().vertices.length > 0 ? getCoordinatesBbox(getShape().vertices) : null),
     addVertex,
     removeVertex,
     toggleClosed,

@@ -1,5 +1,5 @@
 import { MAX_VERTEX_COUNT, MIN_CLOSED_VERTEX_COUNT } from './routeGeometry';
-import { findNearestPointIndex, projectToPoint, unprojectPoint } from './screenPoints';
+import { findNearestHandle, listHandles, unprojectPoint } from './vertexHandles';
 
 // Smaller than the radius of a drag, so a tap can still add a vertex close to another.
 const TAP_RADIUS = 14;
@@ -10,14 +10,12 @@ export function addVertexOrWarn({ routes, toast }, position, index) {
   toast.show(`A route can have up to ${MAX_VERTEX_COUNT} points.`);
 }
 
-/** Returns the screen point of every vertex of the drawing. */
-export function listVertexPoints({ routes, map }) {
-  const { vertices } = routes.drawing.store.getState().shape;
-  const mapState = map.store.getState();
-  return vertices.map((vertex) => projectToPoint(vertex, mapState));
+/** Returns the drawing's handles as the map now shows them. */
+export function listCurrentHandles({ routes, map }) {
+  return listHandles(routes.drawing.store.getState().shape.vertices, map.store.getState());
 }
 
-/** Returns the handlers of `useVertexGesture`, which edit the drawing or call `onSelectVertex`. */
+/** Returns the `input` callbacks of `useVertexGesture`, which edit the drawing or call `onSelectVertex`. */
 export function createDrawingInput(app, onSelectVertex) {
   const { map } = app;
   const { drawing } = app.routes;
@@ -25,11 +23,11 @@ export function createDrawingInput(app, onSelectVertex) {
 
   function handleTap(point) {
     const { vertices, closed } = drawing.store.getState().shape;
-    const index = findNearestPointIndex(listVertexPoints(app), point, TAP_RADIUS);
+    const handle = findNearestHandle(listCurrentHandles(app), point, TAP_RADIUS);
     const canClose = !closed && vertices.length >= MIN_CLOSED_VERTEX_COUNT;
-    if (index === -1) addVertexOrWarn(app, unproject(point));
-    else if (index === 0 && canClose) drawing.toggleClosed();
-    else onSelectVertex(index);
+    if (!handle) addVertexOrWarn(app, unproject(point));
+    else if (handle.index === 0 && canClose) drawing.toggleClosed();
+    else onSelectVertex(handle.index);
   }
 
   return {

@@ -5,8 +5,7 @@ export function describeRoute({ lengthM, areaM2, vertexCount, lineCount }) {
   return [
     formatLength(lengthM),
     areaM2 !== null && formatArea(areaM2),
-    lineCount > 1 && formatCount(lineCount, 'part'),
-    formatCount(vertexCount, 'point'),
+    lineCount > 1 ? formatCount(lineCount, 'part') : formatCount(vertexCount, 'point'),
   ]
     .filter(Boolean)
     .join(' · ');

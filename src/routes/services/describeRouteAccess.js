@@ -2,7 +2,7 @@ import { formatLength } from '../../format/formatQuantity';
 
 const FINDING_MESSAGES = {
   none: 'has no mapped public access',
-  unknown: 'is unknown: there’s no access data for it on this phone',
+  unknown: 'is unknown: no access data on this phone',
   nearEdge: 'is near the edge of public access',
 };
 

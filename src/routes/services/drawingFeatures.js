@@ -21,13 +21,22 @@ function getAdjacentLine({ vertices, closed }, index, position) {
   return [getVertex(index - 1), position, getVertex(index + 1)].filter(Boolean);
 }
 
-/** Returns the GeoJSON of `shape`, without the vertex at `dragIndex` and its segments if not null. */
-export function createShapeFeatures(shape, dragIndex) {
-  if (dragIndex === null) return createCollection(convertToGeometry(shape).lines, shape.vertices);
+function listStationaryLines(shape, dragIndex) {
+  if (dragIndex === null) return convertToGeometry(shape).lines;
   const before = shape.vertices.slice(0, dragIndex);
   const after = shape.vertices.slice(dragIndex + 1);
-  const lines = shape.closed ? [after.concat(before)] : [before, after];
-  return createCollection(lines, before.concat(after));
+  return shape.closed ? [after.concat(before)] : [before, after];
+}
+
+/**
+ * Returns the GeoJSON of `shape` with a handle at each of `handleIndexes`. Unless `dragIndex` is
+ * null, that vertex and its segments are left out.
+ */
+export function createShapeFeatures(shape, handleIndexes, dragIndex) {
+  const handlePositions = handleIndexes
+    .filter((index) => index !== dragIndex)
+    .map((index) => shape.vertices[index]);
+  return createCollection(listStationaryLines(shape, dragIndex), handlePositions);
 }
 
 /** Returns the GeoJSON of the dragged vertex and its segments: all that one drag frame redraws. */
