@@ -1,6 +1,6 @@
 // A bbox is [minLon, minLat, maxLon, maxLat] and never crosses the antimeridian.
 
-const METRES_PER_DEGREE = 111195;
+export const METRES_PER_DEGREE = 111195;
 
 export const NEW_ZEALAND_BBOX = [166.2, -47.4, 178.7, -34.3];
 

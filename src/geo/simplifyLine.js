@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 
-const METRES_PER_DEGREE = 111195;
+import { METRES_PER_DEGREE } from './bbox';
+
 const INITIAL_TOLERANCE_M = 0.5;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 

@@ -95,7 +95,8 @@ export async function createDrawing(keyValueStorage) {
   return {
     store,
     sessionStore,
-    getBbox: () => (getShape().vertices.length > 0 ? getCoordinatesBbox(getShape().vertices) : null),
+    getBbox: () =>
+      getShape().vertices.length > 0 ? getCoordinatesBbox(getShape().vertices) : null,
     addVertex,
     removeVertex,
     toggleClosed,

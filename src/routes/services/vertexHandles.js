@@ -1,6 +1,6 @@
+import { METRES_PER_DEGREE } from '../../geo/bbox';
 import { getMetresPerPoint, projectToOffset, unprojectOffset } from '../../geo/tiles';
 
-const METRES_PER_DEGREE = 111195;
 const MAX_SPARSE_VERTEX_COUNT = 40;
 const DENSE_HANDLE_SPACING = 40;
 
