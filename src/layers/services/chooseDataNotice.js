@@ -5,6 +5,11 @@ const ACCESS_NOTICES = {
   loading: { isBusy: true, message: 'Loading access land…' },
   notStored: warn('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
   partlyStored: warn('alert-circle-outline', 'Access land not fully downloaded', 'retry'),
+  storedAtCenter: warn(
+    'alert-circle-outline',
+    'Access land is incomplete beyond the saved area',
+    'retry',
+  ),
   notListed: warn('alert-circle-outline', 'Access land isn’t available just now'),
   notCovered: warn('help-circle-outline', 'No access data for this area'),
   partlyCovered: warn('help-circle-outline', 'Access data is incomplete here'),
@@ -12,6 +17,7 @@ const ACCESS_NOTICES = {
   generalised: { icon: 'search-outline', message: 'Simplified. Zoom in for detail.' },
 };
 
+const INCOMPLETE_STATUSES = ['partlyStored', 'storedAtCenter', 'notStored'];
 const SECONDARY_LAYER_NOUNS = {
   tracks: 'Tracks',
   huntFish: 'Hunting and fishing areas',
@@ -37,7 +43,7 @@ export function chooseDataNotice(statusByLayerId, preferences) {
   const accessNotice = chooseAccessNotice(statusByLayerId.publicAccess, preferences);
   if (accessNotice) return accessNotice;
   const layerId = Object.keys(SECONDARY_LAYER_NOUNS).find(
-    (id) => preferences.enabled[id] && ['partlyStored', 'notStored'].includes(statusByLayerId[id]),
+    (id) => preferences.enabled[id] && INCOMPLETE_STATUSES.includes(statusByLayerId[id]),
   );
   if (!layerId) return null;
   const message = `${SECONDARY_LAYER_NOUNS[layerId]} not fully downloaded`;

@@ -15,6 +15,7 @@ test.each([
   ['loading', 'Loading access land…'],
   ['notStored', 'Access land isn’t on this phone yet'],
   ['partlyStored', 'Access land not fully downloaded'],
+  ['storedAtCenter', 'Access land is incomplete beyond the saved area'],
   ['notListed', 'Access land isn’t available just now'],
   ['notCovered', 'No access data for this area'],
   ['partlyCovered', 'Access data is incomplete here'],

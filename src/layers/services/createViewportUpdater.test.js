@@ -62,6 +62,15 @@ describe('choice of level', () => {
     expect(getStatus()).toBe('partlyStored');
   });
 
+  test('tells a gap at the edge from one at the centre', async () => {
+    await layers.showViewport(WEST_VIEW);
+    layers.setOnline(false);
+
+    await layers.showViewport({ bbox: [174, -40, 176.1, -39.9], zoom: 12 });
+
+    expect(getStatus()).toBe('storedAtCenter');
+  });
+
   test('reports parcels outside the coverage as incomplete', async () => {
     publishPartitionedAccess(fileStore, { coverage: [WEST_BBOX] });
     await layers.synchronize();
