@@ -6,7 +6,8 @@ import { downloadRegion, openRegionsTab } from '../../e2e/support/downloadRegion
 import { expect, test } from '../../e2e/support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const SUNRISE_HUT = [176.1652, -39.787];
+const SUNRISE_HUT = [176.167862, -39.78759];
+const CATALOGUE_NAME = 'Sunrise Hut and the Waipawa';
 const BASEMAP_NAMES = ['Default', 'Topographic', 'Imagery'];
 const ZOOMS = [8, 12, 15, 17];
 const MAP_ONLY_STYLE =
@@ -15,10 +16,7 @@ const MAP_ONLY_STYLE =
 const CHANNEL_TOLERANCE = 16;
 const MAX_DIFFERENT_FRACTION = 0.005;
 
-async function measureDifferentFraction(firstImage, secondImage) {
-  const [first, second] = await Promise.all(
-    [firstImage, secondImage].map((image) => sharp(image).removeAlpha().raw().toBuffer()),
-  );
+function measureDifferentFraction(first, second) {
   let differentCount = 0;
   for (let offset = 0; offset < first.length; offset += 3) {
     const isDifferent = (channel) =>
@@ -28,8 +26,21 @@ async function measureDifferentFraction(firstImage, secondImage) {
   return differentCount / (first.length / 3);
 }
 
-/** Returns an image of the map for each basemap and zoom, and saves it under `networkState`. */
-async function captureViews(page, phone, networkState) {
+/** Returns the RGB pixels of `image` inside `bbox`. Layer data beyond it is not downloaded. */
+async function extractRegionPixels(phone, image, [minLon, minLat, maxLon, maxLat]) {
+  const size = await sharp(image).metadata();
+  const clampToImage = ([x, y]) => [
+    Math.round(Math.min(size.width, Math.max(0, x))),
+    Math.round(Math.min(size.height, Math.max(0, y))),
+  ];
+  const [left, top] = clampToImage(await phone.map.getPagePoint([minLon, maxLat]));
+  const [right, bottom] = clampToImage(await phone.map.getPagePoint([maxLon, minLat]));
+  const rectangle = { left, top, width: right - left, height: bottom - top };
+  return sharp(image).extract(rectangle).removeAlpha().raw().toBuffer();
+}
+
+/** Returns the region's pixels for each basemap and zoom, and saves each whole view as a PNG. */
+async function captureViews(page, phone, bbox, networkState) {
   const images = new Map();
   for (const basemapName of BASEMAP_NAMES) {
     await page.getByRole('button', { name: 'Basemap', exact: true }).click();
@@ -41,7 +52,8 @@ async function captureViews(page, phone, networkState) {
       await phone.map.waitForIdle();
       const viewName = `${basemapName.toLowerCase()}-${zoom}`;
       const imagePath = path.join(OUTPUT_DIRECTORY, `ruahine-${viewName}.${networkState}.png`);
-      images.set(viewName, await page.screenshot({ path: imagePath, style: MAP_ONLY_STYLE }));
+      const image = await page.screenshot({ path: imagePath, style: MAP_ONLY_STYLE });
+      images.set(viewName, await extractRegionPixels(phone, image, bbox));
     }
   }
   return images;
@@ -58,15 +70,17 @@ async function deleteFirstRegion(page) {
 
 // The offline views come first, so that nothing cached by browsing online can stand in for the
 // download. The regions are then deleted, so that the online views use the provider's tiles.
-test('offline views match online views', async ({ page, phone }) => {
+test('offline views match online views', async ({ page, phone, servers }) => {
+  const { regions } = servers.fileStore.readJson('manifest.json');
+  const { bbox } = regions.find(({ name }) => name === CATALOGUE_NAME);
   await phone.open({ camera: { center: SUNRISE_HUT, zoom: 13 } });
-  await downloadRegion(page, { catalogueName: 'Sunrise Hut and the Waipawa', detail: 'Full' });
+  await downloadRegion(page, { catalogueName: CATALOGUE_NAME, detail: 'Full' });
   await downloadRegion(page, { detail: 'Full', basemap: 'Imagery' });
   await phone.goOffline();
   await phone.restart();
   // The provider is a separate process, which `goOffline` does not stop.
   await page.context().route(`${process.env.PROVIDER_URL}/**`, (route) => route.abort());
-  const offlineImages = await captureViews(page, phone, 'offline');
+  const offlineImages = await captureViews(page, phone, bbox, 'offline');
 
   await openRegionsTab(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'ruahine-regions.png') });
@@ -76,10 +90,10 @@ test('offline views match online views', async ({ page, phone }) => {
   await page.context().unrouteAll();
   await phone.goOnline();
   await phone.restart();
-  const onlineImages = await captureViews(page, phone, 'online');
+  const onlineImages = await captureViews(page, phone, bbox, 'online');
 
   for (const [viewName, onlineImage] of onlineImages) {
-    const fraction = await measureDifferentFraction(onlineImage, offlineImages.get(viewName));
+    const fraction = measureDifferentFraction(onlineImage, offlineImages.get(viewName));
     console.log(`${viewName}: ${(fraction * 100).toFixed(2)}% of pixels differ`);
     expect.soft(fraction, viewName).toBeLessThanOrEqual(MAX_DIFFERENT_FRACTION);
   }
