@@ -77,6 +77,14 @@ describe('a download', () => {
     expect(fixture.listRegions().map(({ state }) => state)).toEqual(['queued', 'downloading']);
   });
 
+  test('has stopped by the time its cancellation resolves', async () => {
+    const regionId = await startStalledDownload();
+
+    await fixture.app.regions.cancelDownload(regionId);
+
+    expect([...fixture.app.services.device.records.keepAwakeTags]).toEqual([]);
+  });
+
   test('counts its tiles in the storage used before it is complete', async () => {
     await startStalledDownload();
 
