@@ -14,12 +14,12 @@ export const getSourceKey = (layerId, geometryType) => `${layerId}-${geometryTyp
 
 /** Points are drawn for the whole country, so that clusters do not change with the view. */
 function createFilter(contents, layerId, geometryType, view) {
-  const selection = selectViewFiles(contents, layerId, view.bbox, view.zoom);
-  if (!selection) return { files: [], geometryType, bbox: WORLD_BBOX };
+  const [newestVersion] = listReadableVersions(contents, layerId);
+  if (!newestVersion) return { files: [], geometryType, bbox: WORLD_BBOX };
   if (geometryType === 'point') {
-    const [{ overview }] = listReadableVersions(contents, layerId);
-    return { files: [overview], geometryType, bbox: WORLD_BBOX };
+    return { files: [newestVersion.overview], geometryType, bbox: WORLD_BBOX };
   }
+  const selection = selectViewFiles(contents, layerId, view.bbox, view.zoom);
   return { files: listLevelFiles(selection, view.paddedBbox), geometryType, bbox: view.paddedBbox };
 }
 
