@@ -19,8 +19,7 @@ import { isPending, isStale } from '../services/regionStates';
 import RegionThumbnail from './RegionThumbnail';
 
 function UpdateButton({ region, onPress }) {
-  const { layers } = useApp();
-  const byteCount = useStore(layers.store, () => estimateUpdateByteCount(layers, region));
+  const byteCount = estimateUpdateByteCount(useApp().layers, region);
   const label = byteCount ? `Update · ${formatByteCount(byteCount)}` : 'Update';
   return (
     <Button

@@ -15,7 +15,8 @@ function RegionThumbnail({ region }) {
   const { regions } = useApp();
   const loadShapes = useCallback(() => regions.readThumbnail(region.id), [regions, region]);
   const shapes = useAsyncValue(loadShapes);
-  if (!shapes) return <LocatorMap bbox={region.bbox} />;
+  if (Object.keys(region.layerVersions).length === 0) return <LocatorMap bbox={region.bbox} />;
+  if (!shapes) return <ThumbnailFrame />;
 
   return (
     <ThumbnailFrame>

@@ -69,6 +69,14 @@ describe('the Regions tab', () => {
     expect(screen.getByRole('link', { name: 'Why did it stop?' })).toBeOnTheScreen();
   });
 
+  test('renders only the first screen of 50 regions', async () => {
+    for (let index = 0; index < 50; index += 1) await queueRegionOffline();
+
+    await renderScreen(<RegionsScreen />);
+
+    expect(screen.getAllByText('West').length).toBeLessThan(10);
+  });
+
   test('re-renders only the card whose progress changed', async () => {
     const westId = await queueRegionOffline();
     await queueRegionOffline(EAST_REGION);
