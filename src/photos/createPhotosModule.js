@@ -17,11 +17,12 @@ export async function createPhotosModule({ services, connectivity }) {
   const cache = createPhotoCache(services.files);
   const queueWrite = pLimit(1);
   const pendingLoads = new Map();
+  const isOnline = () => connectivity.store.getState().isOnline;
 
   async function readOrFetchPhoto(url) {
     const storedUri = await cache.findPhoto(url);
     if (storedUri) return { status: 'loaded', uri: storedUri };
-    if (!connectivity.store.getState().isOnline) return { status: 'offline' };
+    if (!isOnline()) return { status: 'offline' };
 
     const { bytes } = await fetchResource(services.fetch, url, {
       maxByteCount: MAX_PHOTO_BYTE_COUNT,
@@ -36,7 +37,7 @@ export async function createPhotosModule({ services, connectivity }) {
     loadPhoto(url) {
       if (!pendingLoads.has(url)) {
         const load = readOrFetchPhoto(url)
-          .catch(() => ({ status: 'failed' }))
+          .catch(() => ({ status: isOnline() ? 'failed' : 'offline' }))
           .finally(() => pendingLoads.delete(url));
         pendingLoads.set(url, load);
       }

@@ -45,6 +45,15 @@ describe('loadPhoto', () => {
     expect(await photos.loadPhoto(PHOTO_URL)).toEqual({ status: 'offline' });
   });
 
+  test('reports a photo as offline when the connection drops during its request', async () => {
+    const { photos, disconnect } = await setUpPhotos(async () => {
+      disconnect();
+      throw new TypeError('Network request failed');
+    });
+
+    expect(await photos.loadPhoto(PHOTO_URL)).toEqual({ status: 'offline' });
+  });
+
   test.each([
     ['an HTML page', createResponse(new TextEncoder().encode('<!doctype html>Sign in'))],
     ['an empty body', createResponse(new Uint8Array())],

@@ -6,13 +6,23 @@ export function isFilterActive({ activity, species }) {
   return activity !== 'all' || species.length > 0;
 }
 
+/**
+ * Returns the substrings that match `species` in a list joined as "|red deer|pig|". Sources vary in
+ * precision, so "deer" also matches "red deer", and "red deer" also matches "deer".
+ */
+function listSpeciesPatterns(species) {
+  return species.flatMap((name) => [`|${name}|`, ` ${name}|`, `|${name.split(' ').pop()}|`]);
+}
+
 /** Returns the points that offer the filter's activity and list any one of its species. */
 export function filterPoints(points, { activity, species }) {
+  const patterns = listSpeciesPatterns(species);
   const matchesActivity = ({ category }) =>
     activity === 'all' || category === activity || category === 'both';
-  const matchesSpecies = (properties) =>
-    species.length === 0 ||
-    (properties.species ?? []).some((name) => species.includes(name.toLowerCase()));
+  const matchesSpecies = (properties) => {
+    const speciesText = `|${(properties.species ?? []).join('|')}|`.toLowerCase();
+    return patterns.length === 0 || patterns.some((pattern) => speciesText.includes(pattern));
+  };
   return points.filter(
     ({ properties }) => matchesActivity(properties) && matchesSpecies(properties),
   );
@@ -32,7 +42,7 @@ export function createAreaFilter({ activity, species }) {
     'any',
     ['!=', ['get', 'huntingStatus'], 'permitted'],
     ['==', areaSpecies, ''],
-    ...species.map((name) => ['in', `|${name}|`, areaSpecies]),
+    ...listSpeciesPatterns(species).map((pattern) => ['in', pattern, areaSpecies]),
   ];
 }
 

@@ -10,8 +10,9 @@ const POINTS = [
 ];
 
 const AREAS = [
-  { featureId: 'deer', huntingStatus: 'permitted', species: '|Red deer|pig|' },
+  { featureId: 'red', huntingStatus: 'permitted', species: '|Red deer|pig|' },
   { featureId: 'sika', huntingStatus: 'permitted', species: '|sika deer|' },
+  { featureId: 'anyDeer', huntingStatus: 'permitted', species: '|deer|' },
   { featureId: 'unlisted', huntingStatus: 'permitted' },
   { featureId: 'prohibited', huntingStatus: 'prohibited', species: '|goat|' },
 ];
@@ -21,14 +22,16 @@ test.each([
   ['hunting', [], ['stile', 'roadEnd']],
   ['fishing', [], ['pool', 'roadEnd']],
   ['all', ['red deer', 'brown trout'], ['stile', 'pool']],
+  ['all', ['trout'], ['pool']],
   ['fishing', ['red deer'], []],
 ])('filterPoints with activity %s and species %j', (activity, species, expectedIds) => {
   expect(filterPoints(POINTS, { activity, species }).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 test.each([
-  ['hunting', [], ['deer', 'sika', 'unlisted', 'prohibited']],
-  ['all', ['red deer'], ['deer', 'unlisted', 'prohibited']],
+  ['hunting', [], ['red', 'sika', 'anyDeer', 'unlisted', 'prohibited']],
+  ['all', ['deer'], ['red', 'sika', 'anyDeer', 'unlisted', 'prohibited']],
+  ['all', ['red deer'], ['red', 'anyDeer', 'unlisted', 'prohibited']],
   ['fishing', [], []],
 ])('createAreaFilter with activity %s and species %j', (activity, species, expectedIds) => {
   const { filter } = featureFilter(createAreaFilter({ activity, species }), 'filter');
