@@ -33,6 +33,7 @@ test('acceptance check 8: measures 1 km, saves it as "Ridge" and deletes it', as
   await expect(getLength(page)).toHaveText(/^(99\d m|1\.0[01] km)$/);
 
   await saveRoute(page, 'Ridge');
+  await expect.poll(() => phone.map.getRenderedFeatures('drawing-vertices')).toEqual([]);
   await openLibrary(page);
   await expect(page.getByRole('button', { name: /^Ridge, / })).toBeVisible();
 

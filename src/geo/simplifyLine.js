@@ -3,7 +3,8 @@ import simplify from 'simplify-js';
 import { METRES_PER_DEGREE } from './bbox';
 
 const INITIAL_TOLERANCE_M = 0.5;
-const TOLERANCE_GROWTH_FACTOR = 1.5;
+const COARSE_GROWTH_FACTOR = 2;
+const FINE_GROWTH_FACTOR = 1.1;
 
 /**
  * Returns at most `maxVertexCount` (2 or more) of the positions of `line`, with both ends.
@@ -19,7 +20,8 @@ export function simplifyLine(line, maxVertexCount) {
   let toleranceM = INITIAL_TOLERANCE_M;
   while (points.length > maxVertexCount) {
     points = simplify(points, toleranceM);
-    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+    // Small steps near the limit keep as many vertices as possible.
+    toleranceM *= points.length > 2 * maxVertexCount ? COARSE_GROWTH_FACTOR : FINE_GROWTH_FACTOR;
   }
   return points.map((point) => point.position);
 }

@@ -27,7 +27,7 @@ function listRows({ routes, waypoints }) {
     ...routes.map((route) => ({
       key: `route:${route.id}`,
       item: route,
-      subtitle: describeRoute(route) + (isEditableRoute(route) ? '' : ' · View only'),
+      subtitle: describeRoute(route) + (isEditableRoute(route) ? '' : ' · View\u00A0only'),
       leading: <RouteThumbnail route={route} />,
     })),
     ...waypoints.map((waypoint) => ({

@@ -44,7 +44,7 @@ export default function MeasureTool() {
       setDialogType('discard');
     } else {
       map.setTool(null);
-      toast.show('Your drawing is kept. Tap Measure to carry on.');
+      toast.show('Drawing kept. Tap Measure to carry on.');
     }
   }
 

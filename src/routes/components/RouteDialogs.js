@@ -59,7 +59,7 @@ function ReplaceDrawingDialog({ route, actions }) {
     <ConfirmDialog
       title="Replace your drawing?"
       message={`You have an unsaved drawing in Measure. Editing “${route.name}” discards it. Your saved routes stay.`}
-      confirmLabel="Discard drawing"
+      confirmLabel="Discard"
       onConfirm={() => actions.replaceDrawing(route)}
       onClose={actions.closeDialog}
     />

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '../../app/useApp';
-import { EMPTY_COLLECTION } from '../../layers/services/createSourceWriter';
+import { EMPTY_COLLECTION } from '../../geo/emptyCollection';
 import MapSource from '../../map/components/MapSource';
 import { useMapState } from '../../map/hooks/useMapState';
 import { usePressTarget } from '../../map/hooks/usePressTarget';
