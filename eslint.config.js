@@ -25,6 +25,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      // Node and browsers have these, so no test would notice that a phone lacks them.
+      'no-restricted-globals': ['error', 'crypto', 'document', 'Intl', 'WebAssembly', 'window'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it; sort a copy.' },
+        { property: 'throwIfAborted', message: 'React Native lacks it; read signal.aborted.' },
+      ],
       'no-restricted-imports': [
         'error',
         {
