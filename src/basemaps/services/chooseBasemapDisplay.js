@@ -2,6 +2,8 @@ import { containsPoint, intersectsBbox, subtractBboxes } from '../../geo/bbox';
 import { DEFAULT_BASEMAP_ID, getBasemap } from '../basemapCatalogue';
 import { TILESETS } from '../tilesets';
 
+const EDGE_SCORE = 1;
+const CENTRE_SCORE = 2;
 const STORED_BASEMAP_IDS = { vector: DEFAULT_BASEMAP_ID, imagery: 'imagery' };
 
 /** Returns the zoom of the tiles that the map requests from `tilesetId` at map `zoom`. */
@@ -34,7 +36,7 @@ function assessStoredTiles(basemapId, { storedAreas, styles, viewport }) {
       : Math.min(...maxZooms);
   return {
     basemapId,
-    score: centralAreas.length > 0 ? 2 : 1,
+    score: centralAreas.length > 0 ? CENTRE_SCORE : EDGE_SCORE,
     coveredZoom,
     storedMaxZoom: coveredZoom >= 0 ? coveredZoom : fallbackZoom,
   };
@@ -62,7 +64,8 @@ export function chooseBasemapDisplay(input) {
   const isProviderAnswering = input.isOnline && input.providerStatus === 'answering';
   const tileZoom = getTileZoom(getBasemap(basemapId).tilesetId, input.viewport.zoom);
   const isStored = coveredZoom >= tileZoom || (score > 0 && !isProviderAnswering);
-  const isCovered = isStored && coveredZoom >= 0;
+  // A region stores a screen's width of tiles around its bbox, so holding the centre is enough.
+  const isCovered = isStored && score === CENTRE_SCORE;
   const hasProviderTiles = isProviderAnswering && basemapId in input.styles && !input.hasLoadError;
   return {
     basemapId,

@@ -57,3 +57,9 @@ test('shows the outline of the country offline outside every region', () => {
 
   expect(display).toMatchObject({ isStored: false, isOutlineVisible: true });
 });
+
+test('hides the outline when zoomed out over a region', () => {
+  const viewport = { zoom: 8, center: [176, -40], bbox: [174, -42, 178, -38] };
+
+  expect(chooseDisplay({ viewport, isOnline: false }).isOutlineVisible).toBe(false);
+});
