@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingRight: SCREEN_MARGIN,
   },
-  rootHeader: { flexWrap: 'wrap', paddingLeft: SCREEN_MARGIN },
+  rootHeader: { flexWrap: 'wrap', alignContent: 'center', paddingLeft: SCREEN_MARGIN },
   pushedHeader: { paddingLeft: 4 },
   rootTitle: { flexGrow: 1 },
   pushedTitle: { flex: 1 },
