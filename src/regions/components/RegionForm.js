@@ -22,6 +22,8 @@ import { MAX_TILE_COUNT } from '../services/estimateRegion';
 import RegionOptions from './RegionOptions';
 
 const DEBOUNCE_MS = 250;
+// The footer does not scroll, so larger text would leave no room for the options.
+const FOOTER_MAX_FONT_SCALE = 1.4;
 const FALLBACK_NAME = 'My region';
 
 function describeRefusal({ reason, missingByteCount }) {
@@ -92,8 +94,12 @@ export default function RegionForm({ settings, initialName, detailLevels, onChan
       </ScrollView>
       <View style={[styles.footer, { borderTopColor: colors.border }]}>
         <View accessible style={styles.estimate}>
-          <Text weight="semibold" isTabular>{`About ${formatByteCount(byteCount)}`}</Text>
-          <Text variant="secondary" isTabular>
+          <Text
+            weight="semibold"
+            isTabular
+            maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}
+          >{`About ${formatByteCount(byteCount)}`}</Text>
+          <Text variant="secondary" isTabular maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}>
             {formatCount(tileCount, 'tile')}
           </Text>
         </View>
@@ -135,6 +141,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
+    rowGap: 4,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,
     borderTopWidth: 1,

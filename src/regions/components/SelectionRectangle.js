@@ -11,8 +11,8 @@ const CORNERS = [
   { xEdge: 'right', yEdge: 'bottom', label: 'South-east corner' },
 ];
 
-/** Dims the map outside `rectangle` and draws its handles. Other touches reach the map. */
-export default function SelectionRectangle({ rectangle, size, onMoveCorner }) {
+/** Dims the map outside `rectangle` and draws its handles over `children`. Other touches reach the map. */
+export default function SelectionRectangle({ rectangle, size, onMoveCorner, children }) {
   const edges = {
     left: size.width / 2 + rectangle.left,
     right: size.width / 2 + rectangle.right,
@@ -30,6 +30,7 @@ export default function SelectionRectangle({ rectangle, size, onMoveCorner }) {
       <View style={[StyleSheet.absoluteFill, styles.mask, maskStyle]}>
         <View style={styles.outline} />
       </View>
+      {children}
       {CORNERS.map((corner) => (
         <CornerHandle
           key={corner.label}

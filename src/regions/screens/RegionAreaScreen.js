@@ -13,6 +13,7 @@ import { useDefaultBasemapId } from '../hooks/useDefaultBasemapId';
 import { DEFAULT_MAX_ZOOM, DEFAULT_MIN_ZOOM, listDetailLevels } from '../services/detailLevels';
 import { MAX_REGION_ZOOM } from '../services/regionSchema';
 import {
+  clampToView,
   createDefaultSelection,
   fitSelection,
   getSelectionBbox,
@@ -35,7 +36,8 @@ function AreaEditor({ preset, size }) {
       : createDefaultSelection(map.store.getState().viewport, size),
   );
   const [camera, setCamera] = useState(initialSelection.camera);
-  const [rectangle, setRectangle] = useState(initialSelection.rectangle);
+  const [draggedRectangle, setDraggedRectangle] = useState(initialSelection.rectangle);
+  const rectangle = useMemo(() => clampToView(draggedRectangle, size), [draggedRectangle, size]);
   const [options, setOptions] = useState({
     basemapId: useDefaultBasemapId(),
     maxZoom: presetMaxZoom,
@@ -43,7 +45,8 @@ function AreaEditor({ preset, size }) {
   const bbox = useMemo(() => getSelectionBbox({ camera, rectangle }), [camera, rectangle]);
 
   const dragCorner = useCallback(
-    (corner, offset) => setRectangle((current) => moveCorner(current, corner, offset, size)),
+    (corner, offset) =>
+      setDraggedRectangle((current) => moveCorner(clampToView(current, size), corner, offset)),
     [size],
   );
 
@@ -69,8 +72,9 @@ function AreaEditor({ preset, size }) {
     <>
       <View style={[styles.map, size]}>
         {mapElement}
-        <SelectionRectangle rectangle={rectangle} size={size} onMoveCorner={dragCorner} />
-        <MapCredits viewport={camera} style={styles.credits} />
+        <SelectionRectangle rectangle={rectangle} size={size} onMoveCorner={dragCorner}>
+          <MapCredits viewport={camera} style={styles.credits} />
+        </SelectionRectangle>
       </View>
       <RegionForm
         settings={{ ...options, bbox, minZoom: Math.min(minZoom, options.maxZoom) }}
@@ -86,10 +90,13 @@ function AreaEditor({ preset, size }) {
 /** Chooses a rectangle and downloads it. Optional params: `bbox`, `name`, `minZoom`, `maxZoom`. */
 export default function RegionAreaScreen() {
   const { params = {} } = useRoute();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const bodyHeight = height - insets.top - insets.bottom - HEADER_HEIGHT;
-  const mapHeight = Math.max(bodyHeight * MIN_MAP_FRACTION, bodyHeight - FORM_HEIGHT);
+  const mapHeight = Math.max(
+    bodyHeight * MIN_MAP_FRACTION,
+    bodyHeight - FORM_HEIGHT * Math.max(1, fontScale),
+  );
   const mapSize = useMemo(() => ({ width, height: mapHeight }), [width, mapHeight]);
 
   return (

@@ -1,12 +1,17 @@
 import { ACCESS_TYPE_IDS } from '../../access/accessTypes';
-import { containsPoint, getBboxCenter, getBboxIntersection, padBbox } from '../../geo/bbox';
+import {
+  containsPoint,
+  getBboxCenter,
+  getBboxIntersection,
+  METRES_PER_DEGREE,
+  padBbox,
+} from '../../geo/bbox';
 import { listLines } from '../../geo/measure';
 import { createTimeSlicer } from './scheduling';
 import { createProjection, createSubpath, listRings } from './thumbnailGeometry';
 
 // Bounds the full-detail geometry that is parsed for a large region.
 const MAX_RADIUS_M = 8000;
-const METRES_PER_LATITUDE_DEGREE = 111195;
 const MAX_HUT_COUNT = 6;
 
 /** Returns the largest ground square, up to `MAX_RADIUS_M`, around the centre of `bbox`. */
@@ -18,7 +23,7 @@ function getCentralSquare(bbox) {
     padBbox(centerBbox, MAX_RADIUS_M),
   );
   const widthDeg = (maxLon - minLon) * Math.cos((center[1] * Math.PI) / 180);
-  const sideM = Math.min(widthDeg, maxLat - minLat) * METRES_PER_LATITUDE_DEGREE;
+  const sideM = Math.min(widthDeg, maxLat - minLat) * METRES_PER_DEGREE;
   return padBbox(centerBbox, sideM / 2);
 }
 

@@ -42,21 +42,28 @@ export function createDefaultSelection({ center, zoom }, size) {
   };
 }
 
-/** Moves the corner between `xEdge` and `yEdge` by `[x, y]`, within the view and above `MIN_SIDE`. */
-export function moveCorner(rectangle, { xEdge, yEdge }, [x, y], size) {
+/** Returns `rectangle` with every edge inside a view of `size`. */
+export function clampToView({ left, top, right, bottom }, size) {
   const maxX = size.width / 2 - VIEW_MARGIN;
   const maxY = size.height / 2 - VIEW_MARGIN;
-  const limits = {
-    left: [-maxX, rectangle.right - MIN_SIDE],
-    right: [rectangle.left + MIN_SIDE, maxX],
-    top: [-maxY, rectangle.bottom - MIN_SIDE],
-    bottom: [rectangle.top + MIN_SIDE, maxY],
-  };
   return {
-    ...rectangle,
-    [xEdge]: clamp(rectangle[xEdge] + x, ...limits[xEdge]),
-    [yEdge]: clamp(rectangle[yEdge] + y, ...limits[yEdge]),
+    left: clamp(left, -maxX, maxX - MIN_SIDE),
+    top: clamp(top, -maxY, maxY - MIN_SIDE),
+    right: clamp(right, MIN_SIDE - maxX, maxX),
+    bottom: clamp(bottom, MIN_SIDE - maxY, maxY),
   };
+}
+
+/** Moves the corner between `xEdge` and `yEdge` by `[x, y]`, keeping each side above `MIN_SIDE`. */
+export function moveCorner(rectangle, { xEdge, yEdge }, [x, y]) {
+  const { left, top, right, bottom } = rectangle;
+  const movedEdges = {
+    left: Math.min(left + x, right - MIN_SIDE),
+    top: Math.min(top + y, bottom - MIN_SIDE),
+    right: Math.max(right + x, left + MIN_SIDE),
+    bottom: Math.max(bottom + y, top + MIN_SIDE),
+  };
+  return { ...rectangle, [xEdge]: movedEdges[xEdge], [yEdge]: movedEdges[yEdge] };
 }
 
 /** Returns the bbox under the rectangle. One that crosses the antimeridian keeps its larger side. */

@@ -1,4 +1,10 @@
-import { fitSelection, getSelectionBbox, MIN_SIDE, moveCorner } from './selectionGeometry';
+import {
+  clampToView,
+  fitSelection,
+  getSelectionBbox,
+  MIN_SIDE,
+  moveCorner,
+} from './selectionGeometry';
 
 const SIZE = { width: 400, height: 300 };
 const RECTANGLE = { left: -100, top: -80, right: 100, bottom: 80 };
@@ -17,7 +23,7 @@ test('gives a bbox with no width a rectangle that can be dragged', () => {
 });
 
 test('moves only the two edges of the dragged corner', () => {
-  expect(moveCorner(RECTANGLE, NORTH_WEST, [10, -20], SIZE)).toEqual({
+  expect(moveCorner(RECTANGLE, NORTH_WEST, [10, -20])).toEqual({
     ...RECTANGLE,
     left: -90,
     top: -100,
@@ -25,14 +31,14 @@ test('moves only the two edges of the dragged corner', () => {
 });
 
 test('stops a corner before it crosses the opposite edges', () => {
-  expect(moveCorner(RECTANGLE, NORTH_WEST, [900, 900], SIZE)).toMatchObject({
+  expect(moveCorner(RECTANGLE, NORTH_WEST, [900, 900])).toMatchObject({
     left: RECTANGLE.right - MIN_SIDE,
     top: RECTANGLE.bottom - MIN_SIDE,
   });
 });
 
 test('keeps a corner inside the view', () => {
-  expect(moveCorner(RECTANGLE, NORTH_WEST, [-900, -900], SIZE)).toMatchObject({
+  expect(clampToView(moveCorner(RECTANGLE, NORTH_WEST, [-900, -900]), SIZE)).toMatchObject({
     left: -176,
     top: -126,
   });
