@@ -55,7 +55,7 @@ function describeOutside(accessStatus) {
   };
 }
 
-function describeNoData({ isPublished }) {
+function describeNoData({ isPublished = true }) {
   const description = { tone: 'neutral', title: 'No access data for this spot' };
   return isPublished
     ? {

@@ -2,11 +2,11 @@ import { useStore } from 'zustand';
 
 import AccessSummary from '../../access/components/AccessSummary';
 import { useApp } from '../../app/useApp';
-import { formatOffset } from '../../format/formatOffset';
 import CoordinateList from '../../location/components/CoordinateList';
 import PositionButtons from '../../location/components/PositionButtons';
 import { useCurrentCoordinates } from '../../location/hooks/useCurrentCoordinates';
 import Sheet from '../../map/components/Sheet';
+import { describeOffset } from '../../popups/services/describeOffset';
 import Button from '../../ui/Button';
 import SavePlaceButton from '../../waypoints/components/SavePlaceButton';
 
@@ -20,7 +20,7 @@ export default function PinSheet() {
   return (
     <Sheet
       title={title ?? 'Dropped pin'}
-      subtitle={currentCoordinates && `${formatOffset(currentCoordinates, coordinates)} of you`}
+      subtitle={currentCoordinates && describeOffset(currentCoordinates, coordinates, 'you')}
     >
       <AccessSummary coordinates={coordinates} />
       <CoordinateList coordinates={coordinates} />
