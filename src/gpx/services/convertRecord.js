@@ -43,30 +43,29 @@ function convertGpxWaypoint({ document }) {
   ];
 }
 
-function convertKmlPlacemark({ document }) {
+function convertKmlPlacemark({ document, lines: trackLines }) {
   // togeojson separates tuples at any whitespace, which Google Earth allows after a comma.
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
     element.textContent = element.textContent.replace(/,\s+/g, ',');
   }
   const { geometry, properties } = kml(document, { skipNullGeometry: false }).features[0];
-  if (!geometry) return [{ type: 'route', lines: [] }];
-  const geometries = geometry.geometries ?? [geometry];
+  const geometries = geometry ? (geometry.geometries ?? [geometry]) : [];
   const listCoordinates = (type) =>
     geometries.filter((part) => part.type === type).map((part) => part.coordinates);
 
   const name = getChildText(document.documentElement, 'name');
   const note = convertHtmlToText(properties.description ?? '');
   const rings = listCoordinates('Polygon').flat();
-  const lines = [...listCoordinates('LineString'), ...rings];
-  return [
-    ...(lines.length > 0 ? [{ type: 'route', name, lines, isPolygon: rings.length > 0 }] : []),
-    ...listCoordinates('Point').map((coordinates) => ({
-      type: 'waypoint',
-      name,
-      note,
-      coordinates,
-    })),
-  ];
+  const lines = [...trackLines, ...listCoordinates('LineString'), ...rings];
+  const route = { type: 'route', name, lines, isPolygon: rings.length > 0 };
+  const waypoints = listCoordinates('Point').map((coordinates) => ({
+    type: 'waypoint',
+    name,
+    note,
+    coordinates,
+  }));
+  // A placemark without geometry becomes an empty route, which is counted as skipped.
+  return lines.length === 0 && waypoints.length > 0 ? waypoints : [route, ...waypoints];
 }
 
 const CONVERTERS = {

@@ -8,9 +8,9 @@ const RECORD_TAGS_BY_FORMAT = new Map([
   ['gpx', ['wpt', 'rte', 'trk']],
   ['kml', ['Placemark']],
 ]);
-const LINE_TAGS = ['rte', 'trkseg'];
+const LINE_TAGS = ['rte', 'trkseg', 'Track'];
 // `rpt` is a point of the path that Garmin BaseCamp calculates between two route points.
-const LINE_POINT_TAGS = ['trkpt', 'rtept', 'rpt'];
+const GPX_POINT_TAGS = ['trkpt', 'rtept', 'rpt'];
 
 function removePrefix(tagName) {
   return tagName === EXTENSION_TAG ? tagName : tagName.slice(tagName.indexOf(':') + 1);
@@ -21,12 +21,12 @@ export function parseDegrees(text) {
   return text?.trim() ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** Builds one record from parser events. Line points go into `lines` and never into the DOM. */
+/** Builds one record from parser events. Track and route points go into `lines`, not the DOM. */
 function createRecordBuilder() {
   const document = new DOMImplementation().createDocument(null, null);
   const lines = [];
   let parentNode = document;
-  let depthInPoint = 0;
+  let skippedDepth = 0;
   let pendingText = '';
 
   function flushText() {
@@ -34,14 +34,15 @@ function createRecordBuilder() {
     pendingText = '';
   }
 
+  const addPosition = (position) => lines[lines.length - 1].push(position);
+
   function openElement(tagName, attributes) {
-    const isPoint = LINE_POINT_TAGS.includes(tagName) && lines.length > 0;
-    if (isPoint) {
-      lines[lines.length - 1].push([parseDegrees(attributes.lon), parseDegrees(attributes.lat)]);
+    const isGpxPoint = GPX_POINT_TAGS.includes(tagName) && lines.length > 0;
+    const isInKmlTrack = parentNode.tagName === 'Track';
+    if (isGpxPoint) addPosition([parseDegrees(attributes.lon), parseDegrees(attributes.lat)]);
+    if (isGpxPoint || isInKmlTrack || skippedDepth > 0) {
+      skippedDepth += 1;
       pendingText = '';
-    }
-    if (isPoint || depthInPoint > 0) {
-      depthInPoint += 1;
       return;
     }
     if (LINE_TAGS.includes(tagName)) lines.push([]);
@@ -51,9 +52,11 @@ function createRecordBuilder() {
     parentNode = parentNode.appendChild(element);
   }
 
-  function closeElement() {
-    if (depthInPoint > 0) {
-      depthInPoint -= 1;
+  function closeElement(tagName) {
+    if (skippedDepth > 0) {
+      if (tagName === 'coord') addPosition(pendingText.trim().split(/\s+/).map(parseDegrees));
+      skippedDepth -= 1;
+      pendingText = '';
       return;
     }
     flushText();
@@ -61,7 +64,7 @@ function createRecordBuilder() {
   }
 
   function appendText(text) {
-    if (depthInPoint === 0) pendingText += text;
+    pendingText += text;
   }
 
   return {
@@ -94,9 +97,9 @@ export function createRecordParser(onRecord) {
     recordBuilder?.openElement(tagName, attributes);
   }
 
-  function handleCloseTag() {
+  function handleCloseTag(qualifiedName) {
     depth -= 1;
-    recordBuilder?.closeElement();
+    recordBuilder?.closeElement(removePrefix(qualifiedName));
     const record = recordBuilder?.getCompleteRecord();
     if (!record) return;
     recordBuilder = null;

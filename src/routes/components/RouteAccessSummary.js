@@ -13,6 +13,9 @@ import { useRouteAccess } from '../hooks/useRouteAccess';
 import { describeRouteAccess } from '../services/describeRouteAccess';
 import AccessBreakdown from './AccessBreakdown';
 
+// Larger text would make the sheet cover the stretches that it describes.
+const MAX_FONT_SCALE = 1.4;
+
 function Findings({ result, isOutdated, isExpanded, onPress }) {
   const { tone, icon, findings } = describeRouteAccess(result.lengthByStatus);
   const { foreground, background } = getToneColors(useColors(), tone);
@@ -27,9 +30,19 @@ function Findings({ result, isOutdated, isExpanded, onPress }) {
       <Icon name={icon} size={20} color={foreground} />
       <View aria-live="polite" style={styles.text}>
         {findings.map(({ lengthText, message }) => (
-          <Text key={message} variant="secondary" color={foreground}>
+          <Text
+            key={message}
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color={foreground}
+          >
             {lengthText && (
-              <Text variant="secondary" weight="semibold" color={foreground}>
+              <Text
+                variant="secondary"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                weight="semibold"
+                color={foreground}
+              >
                 {`${lengthText} `}
               </Text>
             )}

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
@@ -14,24 +14,30 @@ import { describeRoute } from '../services/describeRoute';
 import RouteDialogs from './RouteDialogs';
 import RouteThumbnail from './RouteThumbnail';
 
+// On a narrower row the name needs the space, and the menu still shows and hides the route.
+const MIN_WIDTH_FOR_VISIBILITY_BUTTON = 340;
+
 function RouteRow({ route, actions }) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <ListRow
         title={route.name}
-        subtitle={describeRoute(route)}
+        subtitle={`${route.visible ? '' : 'Hidden · '}${describeRoute(route)}`}
         leading={<RouteThumbnail route={route} />}
         onPress={() => actions.showRoute(route)}
         style={styles.row}
         trailing={
           <View style={styles.buttons}>
-            <IconButton
-              isPlain
-              icon={route.visible ? 'eye-outline' : 'eye-off-outline'}
-              color={route.visible ? 'accent' : 'secondaryText'}
-              label={`${route.visible ? 'Hide' : 'Show'} ${route.name}`}
-              onPress={() => actions.toggleVisibility(route)}
-            />
+            {width / fontScale >= MIN_WIDTH_FOR_VISIBILITY_BUTTON && (
+              <IconButton
+                isPlain
+                icon={route.visible ? 'eye-outline' : 'eye-off-outline'}
+                color={route.visible ? 'accent' : 'secondaryText'}
+                label={`${route.visible ? 'Hide' : 'Show'} ${route.name}`}
+                onPress={() => actions.toggleVisibility(route)}
+              />
+            )}
             <IconButton
               isPlain
               icon="ellipsis-horizontal"

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
 import ElevationProfile from '../../elevation/components/ElevationProfile';
-import { formatDate } from '../../format/formatDate';
 import { padBbox } from '../../geo/bbox';
 import Sheet from '../../map/components/Sheet';
 import Button from '../../ui/Button';
@@ -29,7 +28,7 @@ function RouteDetails({ route }) {
   const { lines, hasFailed } = useRouteLines(route.id);
   const geometry = useMemo(() => lines && convertToMultiLineString(lines), [lines]);
   const isEditable = isEditableRoute(route);
-  const labels = [isEditable ? 'Route' : 'Imported track', formatDate(route.createdAt)];
+  const kind = isEditable ? 'Route' : 'Imported track';
 
   function downloadArea() {
     const bbox = padBbox(route.bbox, DOWNLOAD_MARGIN_M);
@@ -42,7 +41,7 @@ function RouteDetails({ route }) {
         restingFraction={0.5}
         eyebrow={
           <Text variant="secondary" weight="medium" maxFontSizeMultiplier={1.4}>
-            {(route.visible ? labels : [...labels, 'Hidden']).join(' · ')}
+            {route.visible ? kind : `${kind} · Hidden`}
           </Text>
         }
         title={route.name}

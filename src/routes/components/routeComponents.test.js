@@ -104,7 +104,8 @@ describe('route list', () => {
   test('hides a route', async () => {
     const { app, routeId } = await renderRouteList();
 
-    await pressButton('Hide Ridge');
+    await pressButton('More options for Ridge');
+    await pressButton('Hide from map');
 
     expect(app.routes.getRoute(routeId).visible).toBe(false);
   });

@@ -17,13 +17,19 @@ export function isReportableLength(lengthM) {
  */
 export function describeRouteAccess(lengthByStatus) {
   const hasStatus = (status) => isReportableLength(lengthByStatus[status]);
-  const findings = Object.entries(FINDING_MESSAGES)
-    .filter(([status]) => hasStatus(status))
-    .map(([status, message]) => ({ lengthText: formatLength(lengthByStatus[status]), message }));
+  const listFindings = (statuses) =>
+    statuses.filter(hasStatus).map((status) => ({
+      lengthText: formatLength(lengthByStatus[status]),
+      message: FINDING_MESSAGES[status],
+    }));
 
+  const findings = listFindings(['none', 'unknown']);
   if (hasStatus('none')) return { tone: 'warning', icon: 'warning-outline', findings };
   if (hasStatus('unknown')) return { tone: 'neutral', icon: 'help-circle-outline', findings };
-  if (hasStatus('nearEdge')) return { tone: 'neutral', icon: 'alert-circle-outline', findings };
+  // Every exit from access land has a near-edge stretch, so it is a finding only on its own.
+  if (hasStatus('nearEdge')) {
+    return { tone: 'neutral', icon: 'alert-circle-outline', findings: listFindings(['nearEdge']) };
+  }
   if (!hasStatus('access')) {
     const finding = { lengthText: null, message: 'This route is too short to check' };
     return { tone: 'neutral', icon: 'help-circle-outline', findings: [finding] };

@@ -16,9 +16,15 @@ test('does not report success for a route of no length', () => {
   expect(describeLengths({ access: 0 }).tone).toBe('neutral');
 });
 
-test('totals each status, with missing access first', () => {
-  expect(describeLengths({ nearEdge: 30, none: 640 }).findings).toEqual([
+test('totals missing access, then unknown stretches', () => {
+  expect(describeLengths({ unknown: 30, nearEdge: 20, none: 640 }).findings).toEqual([
     { lengthText: '640 m', message: 'has no mapped public access' },
-    { lengthText: '30 m', message: 'is near the edge of public access' },
+    { lengthText: '30 m', message: 'is unknown: no access data on this phone' },
+  ]);
+});
+
+test('totals near-edge stretches when nothing is worse', () => {
+  expect(describeLengths({ nearEdge: 20 }).findings).toEqual([
+    { lengthText: '20 m', message: 'is near the edge of public access' },
   ]);
 });

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import AccessSummary from '../../access/components/AccessSummary';
 import { useApp } from '../../app/useApp';
-import { formatDate } from '../../format/formatDate';
 import CoordinateList from '../../location/components/CoordinateList';
 import PositionButtons from '../../location/components/PositionButtons';
 import { useCurrentCoordinates } from '../../location/hooks/useCurrentCoordinates';
@@ -19,7 +18,7 @@ import { getWaypointMarkerId } from '../waypointIcons';
 import WaypointDialogs from './WaypointDialogs';
 
 function WaypointDetails({ waypoint }) {
-  const { name, icon, note, coordinates, createdAt } = waypoint;
+  const { name, icon, note, coordinates } = waypoint;
   const actions = useWaypointActions();
   const currentCoordinates = useCurrentCoordinates();
   return (
@@ -34,7 +33,7 @@ function WaypointDetails({ waypoint }) {
               maxFontSizeMultiplier={1.4}
               style={styles.kind}
             >
-              {`Saved place · ${formatDate(createdAt)}`}
+              Saved place
             </Text>
           </View>
         }
