@@ -1,3 +1,4 @@
+import { LANDMARKS } from '../../dev/sampleDistrict/landmarks';
 import { test } from '../support/fixtures';
 import { addLabel, openScreenshotEditor } from '../support/screenshotEditor';
 
@@ -24,4 +25,10 @@ test('screenshot editor', async ({ page, phone, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen('screenshot-discard');
+});
+
+test('screenshot of an area with no access data', async ({ page, phone, captureScreen }) => {
+  await phone.open({ camera: { center: LANDMARKS.outsideCoverage.coordinates, zoom: 13 } });
+  await openScreenshotEditor(page, phone);
+  await captureScreen('screenshot-no-access-data');
 });

@@ -1,3 +1,5 @@
+import { Fragment, useState } from 'react';
+
 import { LANDMARKS } from '../../sampleDistrict/landmarks';
 import DeviceLog from './DeviceLog';
 
@@ -12,8 +14,9 @@ const SERVER_FAULTS = {
   'Captive portal': { type: 'captivePortal' },
 };
 const POSITIONS = {
+  'On conservation land': LANDMARKS.ecologicalArea.coordinates,
+  'In a hunting area': LANDMARKS.permittedHuntingArea.coordinates,
   'In a reserve': LANDMARKS.reserve.coordinates,
-  'On conservation land': LANDMARKS.conservationLand.coordinates,
   'Near a boundary': LANDMARKS.nearEdge.coordinates,
   'On an unformed road': LANDMARKS.unformedRoad.coordinates,
   'On farmland': LANDMARKS.noAccess.coordinates,
@@ -44,6 +47,7 @@ function Select({ label, options, onSelect }) {
 
 /** Controls for the stand-in services of the app in the frame. */
 export default function ControlPanel({ getPreview, onRestart }) {
+  const [restartCount, setRestartCount] = useState(0);
   const setFault = (configName) => (fault) =>
     fetch(new URL('/_control/fault', getPreview().config[configName]), {
       method: 'PUT',
@@ -54,6 +58,11 @@ export default function ControlPanel({ getPreview, onRestart }) {
     const { location } = getPreview();
     const { coordinates = null, accuracyM } = { ...location.state.fix, ...changes };
     location.setPosition(coordinates, { accuracyM });
+  }
+
+  function restartApp() {
+    setRestartCount(restartCount + 1);
+    onRestart();
   }
 
   const moveToMapCenter = () =>
@@ -85,21 +94,24 @@ export default function ControlPanel({ getPreview, onRestart }) {
         options={LOCATION_PERMISSIONS}
         onSelect={(permission) => getPreview().location.configure(permission)}
       />
-      <Select
-        label="Photos"
-        options={PHOTO_PERMISSIONS}
-        onSelect={(isPhotoPermissionGranted) =>
-          Object.assign(getPreview().device.answers, { isPhotoPermissionGranted })
-        }
-      />
-      <Select
-        label="Text size"
-        options={FONT_SCALES}
-        onSelect={(fontScale) => getPreview().setFontScale(fontScale)}
-      />
+      {/* A restart resets these two. */}
+      <Fragment key={restartCount}>
+        <Select
+          label="Photos"
+          options={PHOTO_PERMISSIONS}
+          onSelect={(isPhotoPermissionGranted) =>
+            Object.assign(getPreview().device.answers, { isPhotoPermissionGranted })
+          }
+        />
+        <Select
+          label="Text size"
+          options={FONT_SCALES}
+          onSelect={(fontScale) => getPreview().setFontScale(fontScale)}
+        />
+      </Fragment>
       <div className="actions">
         <button onClick={moveToMapCenter}>GPS to map centre</button>
-        <button onClick={onRestart}>Restart app</button>
+        <button onClick={restartApp}>Restart app</button>
       </div>
       <DeviceLog getPreview={getPreview} />
     </aside>

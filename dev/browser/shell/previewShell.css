@@ -31,7 +31,7 @@
 .panel {
   display: grid;
   gap: 10px;
-  width: 280px;
+  width: 320px;
   max-height: 100vh;
   overflow-y: auto;
 }
@@ -47,7 +47,7 @@
 
 .panel label {
   display: grid;
-  grid-template-columns: 96px minmax(0, 1fr);
+  grid-template-columns: 104px minmax(0, 1fr);
   align-items: center;
 }
 

@@ -8,7 +8,7 @@ import { formatLaunchQuery } from '../launchOptions';
 import ControlPanel from './ControlPanel';
 
 const INITIAL_LOCATION = {
-  fix: { coordinates: LANDMARKS.reserve.coordinates, accuracyM: 8, timestamp: Date.now() },
+  fix: { coordinates: LANDMARKS.ecologicalArea.coordinates, accuracyM: 8, timestamp: Date.now() },
   headingDeg: 40,
 };
 

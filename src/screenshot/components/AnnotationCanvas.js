@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import AnnotatedMap from './AnnotatedMap';
 
 function createDrawingGesture(dispatch, scale) {
@@ -55,5 +55,10 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginBottom: 12,
   },
-  frame: { position: 'absolute', overflow: 'hidden', borderRadius: RADII.button },
+  frame: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADII.button,
+    ...FLOATING_SHADOW,
+  },
 });

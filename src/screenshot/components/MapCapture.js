@@ -4,7 +4,8 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useApp } from '../../app/useApp';
 import MapCredits from '../../map/components/MapCredits';
-import { MAP_COLORS } from '../../ui/theme';
+import Text from '../../ui/Text';
+import { LIGHT_COLORS, MAP_COLORS } from '../../ui/theme';
 
 const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
@@ -20,10 +21,10 @@ async function captureImage(device, viewRef) {
 }
 
 /**
- * Shows the map's snapshot at its own `size` with the scale bar and attribution, and passes a Skia
- * image of that to `onCapture`. Both callbacks must be stable.
+ * Shows the map's snapshot at its own `size` with the scale bar, attribution and any `warning`,
+ * and passes a Skia image of that to `onCapture`. Both callbacks must be stable.
  */
-export default function MapCapture({ snapshotUri, size, viewport, onCapture, onError }) {
+export default function MapCapture({ snapshotUri, size, viewport, warning, onCapture, onError }) {
   const { device } = useApp().services;
   const viewRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -42,6 +43,17 @@ export default function MapCapture({ snapshotUri, size, viewport, onCapture, onE
         onLoad={() => setIsLoaded(true)}
         onError={() => onError(new Error('The map snapshot could not be decoded.'))}
       />
+      {warning && (
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={LIGHT_COLORS.warning}
+          maxFontSizeMultiplier={1.2}
+          style={styles.warning}
+        >
+          {warning}
+        </Text>
+      )}
       <MapCredits viewport={viewport} style={styles.credits} />
     </View>
   );
@@ -49,5 +61,14 @@ export default function MapCapture({ snapshotUri, size, viewport, onCapture, onE
 
 const styles = StyleSheet.create({
   capture: { backgroundColor: MAP_COLORS.sea },
+  warning: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    padding: 8,
+    textAlign: 'center',
+    backgroundColor: LIGHT_COLORS.warningTint,
+  },
   credits: { position: 'absolute', right: 12, bottom: 12, left: 12 },
 });

@@ -2,10 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useApp } from '../../app/useApp';
+import { chooseDataNotice } from '../../layers/services/chooseDataNotice';
+
+// Whoever receives the image cannot otherwise tell missing data from land with no access.
+function getAccessWarning({ viewStatusStore, preferences }) {
+  const notice = chooseDataNotice(viewStatusStore.getState(), preferences.getState());
+  return notice?.tone === 'warning' || notice?.isBusy ? notice.message : null;
+}
 
 /** Returns a function that takes a snapshot of the map and opens it in the editor. */
 export function useOpenScreenshotEditor() {
-  const { map, toast } = useApp();
+  const { layers, map, toast } = useApp();
   const navigation = useNavigation();
   const isCapturingRef = useRef(false);
 
@@ -18,8 +25,9 @@ export function useOpenScreenshotEditor() {
     }
     isCapturingRef.current = true;
     try {
+      const warning = getAccessWarning(layers);
       const snapshotUri = await map.getView().takeSnapshot();
-      navigation.navigate('ScreenshotEditor', { snapshotUri, size, viewport });
+      navigation.navigate('ScreenshotEditor', { snapshotUri, size, viewport, warning });
     } catch (error) {
       console.warn(`Taking the map snapshot failed: ${error.message}`);
       toast.show('The map couldn’t be captured. Try again.');

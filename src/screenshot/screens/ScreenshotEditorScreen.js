@@ -12,7 +12,7 @@ import { LABEL_FONT_SIZE } from '../annotationStyles';
 import MapCapture from '../components/MapCapture';
 import ScreenshotEditor from '../components/ScreenshotEditor';
 
-/** Route params: `snapshotUri`, and the `size` and `viewport` of the map that it shows. */
+/** Route params: `snapshotUri`, and the `size`, `viewport` and `warning` of the map that it shows. */
 export default function ScreenshotEditorScreen() {
   const { params } = useRoute();
   const navigation = useNavigation();
