@@ -5,14 +5,12 @@ import { hashContent } from '../output/createHashedFile';
 import { PublishError } from '../PublishError';
 import { readRows } from '../sources/readRows';
 import { convertRow } from './convertRow';
-import { createDuplicateIndex } from './createDuplicateIndex';
-import { createRecords, parseRecord } from './createRecords';
+import { createDuplicateCheck } from './createDuplicateCheck';
+import { createRecords } from './createRecords';
 import { listRuleFields } from './mapProperties';
 
 const PROGRESS_ROW_INTERVAL = 50000;
 const LOGGED_ROW_COUNT = 5;
-const MIN_DUPLICATE_OVERLAP = 0.8;
-const MIN_SUPPRESSED_OVERLAP = 0.5;
 
 function listReferencedFields({ idField, coordinateFields = [], exclude, fields = {}, photos }) {
   return [
@@ -22,25 +20,6 @@ function listReferencedFields({ idField, coordinateFields = [], exclude, fields 
     ...listRuleFields(Object.values(fields).flat()),
     ...photos.flatMap(({ list, url, credit = [] }) => list ?? listRuleFields([...url, ...credit])),
   ];
-}
-
-/** Returns a function that gives the reason why a feature of `source` is a duplicate, if it is. */
-function createDuplicateCheck(source, { records, suppressedGeometries, propertyHashById }) {
-  const distanceM = source.duplicateDistanceM;
-  const suppressedIndex = createDuplicateIndex(distanceM ? suppressedGeometries : [], distanceM);
-  const publishedIndex = createDuplicateIndex(distanceM ? records.map(parseRecord) : [], distanceM);
-  return (feature) => {
-    if (propertyHashById.has(feature.id)) {
-      return feature.isIdDerived ? 'identical to an earlier row' : 'same id as an earlier row';
-    }
-    if (suppressedIndex.measureOverlap(feature) >= MIN_SUPPRESSED_OVERLAP) {
-      return 'same position as a feature that an earlier source excludes';
-    }
-    if (publishedIndex.measureOverlap(feature) >= MIN_DUPLICATE_OVERLAP) {
-      return 'same position as a feature of an earlier source';
-    }
-    return undefined;
-  };
 }
 
 function formatReport({ file, readCount, writtenCount, skippedRowsByReason }) {

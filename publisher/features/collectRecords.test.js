@@ -120,3 +120,9 @@ test('does not bring a removed track back from an older source', async () => {
 
   expect(await publishTrackTitles(currentTracks, [createTrack('Old', 510)])).toEqual(['First']);
 });
+
+test('skips an older track that contains a short removed one', async () => {
+  const currentTracks = [createTrack('First', 0), createTrack('Removed', 500, 200)];
+
+  expect(await publishTrackTitles(currentTracks, [createTrack('Old', 510)])).toEqual(['First']);
+});
