@@ -26,8 +26,7 @@ export function createMarkerLayers(layerId, { visibility, minZoom = 0, overlapMi
       'text-font': MAP_FONTS.bold,
       'text-size': 12,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 1.9,
-      'text-padding': 0,
+      'text-radial-offset': 2.2,
     },
     paint: {
       'text-color': MAP_COLORS.ink,

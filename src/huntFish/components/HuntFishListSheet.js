@@ -5,11 +5,11 @@ import { useApp } from '../../app/useApp';
 import { formatCount } from '../../format/formatQuantity';
 import { useCurrentCoordinates } from '../../location/hooks/useCurrentCoordinates';
 import Sheet from '../../map/components/Sheet';
-import { useMapState } from '../../map/hooks/useMapState';
 import Button from '../../ui/Button';
 import Chip from '../../ui/Chip';
 import HelpLink from '../../ui/HelpLink';
 import { useFilteredPoints } from '../hooks/useFilteredPoints';
+import { useListViewport } from '../hooks/useListViewport';
 import { listNearestPoints } from '../services/listNearestPoints';
 import EmptyPointList from './EmptyPointList';
 import HuntFishFilter from './HuntFishFilter';
@@ -24,11 +24,11 @@ const SCOPE_LABELS = { view: 'In view', nearest: 'Nearest' };
  * Lists the access points in view, or the nearest anywhere. Distances are from the user, or from
  * the centre of the map when there is no position.
  */
-export default function HuntFishListSheet({ initialScope = 'view' }) {
+export default function HuntFishListSheet({ initialScope = 'view', initialViewport }) {
   const { map } = useApp();
   const [scope, setScope] = useState(initialScope);
   const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-  const viewport = useMapState((state) => state.viewport);
+  const viewport = useListViewport(initialViewport);
   const userCoordinates = useCurrentCoordinates();
   const { status, points } = useFilteredPoints();
 
@@ -42,9 +42,7 @@ export default function HuntFishListSheet({ initialScope = 'view' }) {
   );
 
   function returnToList() {
-    map.closeSheet();
-    map.getView()?.moveCamera({ center: viewport.center, zoom: viewport.zoom, durationMs: 0 });
-    map.openSheet('huntFishList', { initialScope: scope });
+    map.openSheet('huntFishList', { initialScope: scope, initialViewport: viewport });
   }
 
   function openPoint({ id, geometry, properties: { title } }) {

@@ -70,6 +70,17 @@ test('a row opens its point on the map', async () => {
   });
 });
 
+test('follows the map only once the user pans it', async () => {
+  const app = await renderList();
+  const viewport = { center: [177, -40], zoom: 11, bbox: [176.9, -40.1, 177.1, -39.9] };
+
+  act(() => app.map.handleViewportChange(viewport));
+  expect(await listRowLabels()).toHaveLength(2);
+
+  act(() => app.map.handleViewportMove({ ...viewport, isUserGesture: true }));
+  expect(await listRowLabels()).toEqual([expect.stringMatching(/^Ford/)]);
+});
+
 test('an empty view offers the nearest points', async () => {
   await renderList({ viewport: { center: [170, -45], zoom: 11, bbox: [169, -46, 171, -44] } });
 

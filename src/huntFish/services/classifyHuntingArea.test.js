@@ -76,7 +76,7 @@ describe('classifyHuntingArea', () => {
 test.each([
   [0, 'Whio\nHunting permit needed'],
   [990, 'Near the edge of Whio\nHunting permit needed'],
-  [1300, 'None here. Whio is 300 m west\nHunting permit needed'],
+  [1300, 'None here\nWhio is 300 m west · Hunting permit needed'],
   [2000, 'None mapped here'],
 ])('formatHuntingAreaRow at %i m from the centre', (distanceM, expectedText) => {
   expect(formatHuntingAreaRow(classifyAt(moveEast(distanceM), [OPEN_AREA]))).toBe(expectedText);

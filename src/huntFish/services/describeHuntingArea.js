@@ -22,5 +22,5 @@ export function formatHuntingAreaRow({ status, area, nearby }) {
   if (!nearby) return 'None mapped here';
   const { name, rule } = describeHuntingArea(nearby.area);
   const offsetText = `${formatDistance(nearby.boundaryDistanceM)} ${formatDirection(nearby.boundaryBearingDeg)}`;
-  return `None here. ${name} is ${offsetText}\n${rule}`;
+  return `None here\n${name} is ${offsetText} · ${rule}`;
 }

@@ -50,6 +50,13 @@ export default function LayerLegend({ layerId }) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 4 },
+  entry: {
+    width: '50%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingRight: 4,
+  },
   label: { flex: 1 },
 });
