@@ -99,6 +99,7 @@ test('a cluster counts only the filtered points and zooms in on a tap', async ({
   await expect.poll(countClusteredPoints).toBe(await rows.count());
 
   await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await phone.map.waitForIdle();
   await phone.map.tap(huntFishPoint.coordinates);
   await expect.poll(async () => (await phone.map.getCamera()).zoom).toBeGreaterThan(6);
 });

@@ -25,7 +25,7 @@ const SCOPE_LABELS = { view: 'In view', nearest: 'Nearest' };
  * the centre of the map when there is no position.
  */
 export default function HuntFishListSheet({ initialScope = 'view', initialViewport }) {
-  const { map } = useApp();
+  const { map, location } = useApp();
   const [scope, setScope] = useState(initialScope);
   const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
   const viewport = useListViewport(initialViewport);
@@ -40,6 +40,12 @@ export default function HuntFishListSheet({ initialScope = 'view', initialViewpo
     () => listNearestPoints(points, origin.coordinates, bbox),
     [points, origin.coordinates, bbox],
   );
+
+  function closeList() {
+    map.closeSheet();
+    // Undoes the shift above the sheet, which would leave the points under the map's controls.
+    if (!location.followStore.getState().isFollowing) map.showPoint(viewport.center);
+  }
 
   function returnToList() {
     map.openSheet('huntFishList', { initialScope: scope, initialViewport: viewport });
@@ -56,6 +62,7 @@ export default function HuntFishListSheet({ initialScope = 'view', initialViewpo
       title="Hunting and fishing"
       subtitle={scope === 'view' ? `${countText} in view` : `${countText}, nearest first`}
       restingFraction={0.66}
+      onClose={closeList}
       contentStyle={styles.content}
     >
       <HuntFishFilter />
