@@ -12,9 +12,9 @@ test('Help searches, follows a link and returns on a fresh install with no netwo
   await page.getByRole('button', { name: /^Legal and unformed roads/ }).click();
   await page.getByRole('link', { name: 'blocked or you are challenged' }).click();
   await expect(page.getByRole('heading', { name: 'Blocked or challenged' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Legal and unformed roads' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByRole('searchbox', { name: 'Search help' })).toHaveValue('paper road');
   expect(phone.requests).toEqual([]);

@@ -22,7 +22,7 @@ test('Help', async ({ page, phone, captureScreen }) => {
     const { title, summary } = getHelpArticle(articleId);
     await page.getByRole('button', { name: `${title}, ${summary}` }).click();
     await captureScreen(`help-${articleId}`);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
   const searchField = page.getByRole('searchbox', { name: 'Search help' });
   await searchField.fill('paper road');
