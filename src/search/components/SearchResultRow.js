@@ -31,7 +31,7 @@ export default function SearchResultRow({ result, origin, onPress }) {
           <Text weight="semibold" style={styles.title}>
             {title}
           </Text>
-          <Text variant="secondary" isTabular>
+          <Text variant="secondary" isTabular style={styles.distance}>
             {distance}
           </Text>
         </View>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   title: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
 });

@@ -27,8 +27,12 @@ function describeCategory(layerId, category) {
 }
 
 function describeFeature({ layerId, category, isClosed }) {
-  const closedCategory = layerId === 'tracks' ? 'closed' : `${category}-closed`;
-  return describeCategory(layerId, isClosed ? closedCategory : category);
+  const description = describeCategory(layerId, category);
+  if (!isClosed) return description;
+  const closedMarkerId = `${category}-closed`;
+  return MARKER_STYLES[closedMarkerId]
+    ? describeCategory(layerId, closedMarkerId)
+    : { ...description, kind: `Closed · ${description.kind}` };
 }
 
 function describePlaceName({ category }) {
