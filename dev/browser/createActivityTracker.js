@@ -20,6 +20,15 @@ export function createActivityTracker() {
     };
   }
 
+  // A request is unfinished until its body has arrived. The app sees a failure on its own copy.
+  const readBody = trackFunction((response) => response.arrayBuffer().catch(() => {}));
+  const trackFetch = (fetch) =>
+    trackFunction(async (url, init) => {
+      const response = await fetch(url, init);
+      readBody(response.clone());
+      return response;
+    });
+
   const trackCalls = (service) =>
     new Proxy(service, {
       get: (target, name) =>
@@ -29,7 +38,7 @@ export function createActivityTracker() {
     });
 
   return {
-    trackFunction,
+    trackFetch,
     trackCalls,
     getLastActiveAt: () => (pendingCount > 0 ? Date.now() : lastSettledAt),
   };

@@ -34,7 +34,7 @@ function repeatPosition(location) {
   }, GPS_INTERVAL_MS);
 }
 
-function createBrowserServices(options, storage, { trackCalls, trackFunction }) {
+function createBrowserServices(options, storage, { trackCalls, trackFetch }) {
   const { files, temporaryFiles, sqlite } = storage;
   const { network, fetch } = createSwitchableNetwork(
     (url, init) => window.fetch(url, { ...init, cache: 'no-store' }),
@@ -42,7 +42,7 @@ function createBrowserServices(options, storage, { trackCalls, trackFunction }) 
   );
   return {
     config: options.config ?? readConfig(),
-    fetch: trackFunction(fetch),
+    fetch: trackFetch(fetch),
     network,
     files: trackCalls(files),
     temporaryFiles: trackCalls(temporaryFiles),

@@ -1,17 +1,19 @@
-const IDLE_QUIET_MS = 500;
-const IDLE_TIMEOUT_MS = 60000;
+const IDLE_OPTIONS = { pollCount: 10, pollIntervalMs: 50, timeoutMs: 60000 };
 const LONG_PRESS_MS = 800;
 
-// Runs in the page. Idle means that neither the map nor a service of the app has been busy lately.
-async function waitForQuietMap({ quietMs, timeoutMs }) {
+// Runs in the page. It counts polls, not time, because a long task on the main thread is not idle.
+async function waitForQuietMap({ pollCount, pollIntervalMs, timeoutMs }) {
+  const { activity, map: mapService } = window.preview;
   const deadline = Date.now() + timeoutMs;
-  let lastBusyAt = Date.now();
-  while (Date.now() - lastBusyAt < quietMs) {
+  let quietPollCount = 0;
+  while (quietPollCount < pollCount) {
     if (Date.now() > deadline) throw new Error(`The map was not idle within ${timeoutMs} ms.`);
-    await new Promise((resolve) => setTimeout(resolve, 20));
-    const map = window.preview.map.getInstance();
-    if (!map?.loaded() || map.isMoving()) lastBusyAt = Date.now();
-    lastBusyAt = Math.max(lastBusyAt, window.preview.activity.getLastActiveAt());
+    const startedAt = Date.now();
+    await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+    const map = mapService.getInstance();
+    const isQuiet = map?.loaded() && !map.isMoving() && activity.getLastActiveAt() < startedAt;
+    quietPollCount = isQuiet ? quietPollCount + 1 : 0;
   }
 }
 
@@ -32,8 +34,7 @@ function queryRenderedFeatures(layerPattern) {
 
 /** Drives and inspects the map that is on screen. Positions are `[longitude, latitude]`. */
 export function createMapDriver(page) {
-  const waitForIdle = () =>
-    page.evaluate(waitForQuietMap, { quietMs: IDLE_QUIET_MS, timeoutMs: IDLE_TIMEOUT_MS });
+  const waitForIdle = () => page.evaluate(waitForQuietMap, IDLE_OPTIONS);
 
   const getPagePoint = (coordinates) =>
     page.evaluate((position) => {
