@@ -7,7 +7,15 @@ const TEST_FILES = ['**/*.test.js', '**/*.check.js', 'dev/testing/**'];
 const NODE_DIRECTORIES = ['benchmarks', 'checks', 'dev', 'e2e', 'plugins', 'publisher', 'tools'];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'dev/public/vendor/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.cache/',
+    '**/.expo/',
+    'android/',
+    'ios/',
+    'test-results/',
+    'dev/public/vendor/',
+  ]),
   expoConfig,
   prettierConfig,
   {
