@@ -84,6 +84,11 @@ test('leaves the previous output intact when a later step fails', async () => {
 
 test.each([
   ['an unknown key', { layers: [{ ...LAYER, sorces: [] }] }, /field layers\.0: .*sorces/],
+  [
+    'a coarse source without coverage',
+    { layers: [{ id: 'tracks', sources: [{ file: 'a.gpx', generalisedOnly: true }] }] },
+    /field layers\.0: expected "coverage"/,
+  ],
   ['a duplicate id', { news: [ALERT, ALERT] }, /field news\.1\.id: duplicate id "a"/],
   [
     'a survey without a link',

@@ -94,19 +94,25 @@ const sourceSchema = z.strictObject({
   generalisedOnly: z.boolean().default(false),
 });
 
-const layerSchema = z.strictObject({
-  id: z.enum(LAYER_IDS),
-  name: textSchema.optional(),
-  sourceBody: textSchema.optional(),
-  attribution: textSchema.optional(),
-  licence: textSchema.optional(),
-  regionOnly: textSchema.optional(),
-  dataDate: z.iso.date().optional(),
-  fieldLabels: z.record(textSchema, textSchema).optional(),
-  coverage: z.array(bboxSchema).optional(),
-  partitionByteCount: z.int().min(1000).default(1e6),
-  sources: z.array(sourceSchema).min(1),
-});
+const layerSchema = z
+  .strictObject({
+    id: z.enum(LAYER_IDS),
+    name: textSchema.optional(),
+    sourceBody: textSchema.optional(),
+    attribution: textSchema.optional(),
+    licence: textSchema.optional(),
+    regionOnly: textSchema.optional(),
+    dataDate: z.iso.date().optional(),
+    fieldLabels: z.record(textSchema, textSchema).optional(),
+    coverage: z.array(bboxSchema).optional(),
+    partitionByteCount: z.int().min(1000).default(1e6),
+    sources: z.array(sourceSchema).min(1),
+  })
+  .refine(
+    // Otherwise the app reports "no mapped public access" on land that it tints when zoomed out.
+    ({ coverage, sources }) => coverage || !sources.some((source) => source.generalisedOnly),
+    'expected "coverage" for a layer with a generalisedOnly source',
+  );
 
 const regionSchema = z
   .strictObject({

@@ -34,6 +34,7 @@ function publishParcels(parcels, extraSources = []) {
   const sources = [{ file: 'parcels.geojson' }, ...extraSources];
   return workspace.publishLayer({
     id: 'publicAccess',
+    coverage: [[176, -40, 176.2, -39.9]],
     partitionByteCount: PARTITION_BYTE_COUNT,
     sources,
   });
