@@ -69,16 +69,15 @@ const manifestSchema = z.object({
   ),
 });
 
-const partitionIndexSchema = z.object({
-  partitions: z.array(
-    z.object({
-      url: textSchema,
-      bbox: bboxSchema,
-      minZoom: zoomSchema,
-      byteCount: byteCountSchema,
-    }),
-  ),
+const partitionSchema = z.object({
+  url: textSchema,
+  bbox: bboxSchema,
+  minZoom: zoomSchema,
+  byteCount: byteCountSchema,
 });
+
+// With no partition, the generalised overview would be read as full detail.
+const partitionIndexSchema = z.object({ partitions: z.array(partitionSchema).min(1) });
 
 /**
  * Validates manifest.json. Unknown layers and bad catalogue regions are dropped. A bad entry for a

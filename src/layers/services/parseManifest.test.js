@@ -73,3 +73,7 @@ test('any mutation of a partition index is rejected or yields usable partitions'
     }),
     FUZZ_OPTIONS,
   ));
+
+test('rejects a partition index without partitions', () => {
+  expect(() => parsePartitionIndex({ partitions: [] })).toThrow('invalid at "partitions"');
+});
