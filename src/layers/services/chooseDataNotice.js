@@ -6,8 +6,8 @@ const ACCESS_NOTICES = {
   notStored: warn('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
   partlyStored: warn('alert-circle-outline', 'Access land not fully downloaded', 'retry'),
   storedAtCenter: warn(
-    'alert-circle-outline',
-    'Access land is incomplete beyond the saved area',
+    'map-outline',
+    'Access land may be missing outside your saved area',
     'retry',
   ),
   notListed: warn('alert-circle-outline', 'Access land isn’t available just now'),
@@ -46,6 +46,10 @@ export function chooseDataNotice(statusByLayerId, preferences) {
     (id) => preferences.enabled[id] && INCOMPLETE_STATUSES.includes(statusByLayerId[id]),
   );
   if (!layerId) return null;
-  const message = `${SECONDARY_LAYER_NOUNS[layerId]} not fully downloaded`;
+  const problem =
+    statusByLayerId[layerId] === 'storedAtCenter'
+      ? 'may be missing outside your saved area'
+      : 'not fully downloaded';
+  const message = `${SECONDARY_LAYER_NOUNS[layerId]} ${problem}`;
   return { icon: 'information-circle-outline', message, action: 'retry' };
 }

@@ -15,7 +15,7 @@ test.each([
   ['loading', 'Loading access land…'],
   ['notStored', 'Access land isn’t on this phone yet'],
   ['partlyStored', 'Access land not fully downloaded'],
-  ['storedAtCenter', 'Access land is incomplete beyond the saved area'],
+  ['storedAtCenter', 'Access land may be missing outside your saved area'],
   ['notListed', 'Access land isn’t available just now'],
   ['notCovered', 'No access data for this area'],
   ['partlyCovered', 'Access data is incomplete here'],
@@ -43,4 +43,10 @@ test('names another layer that is incomplete', () => {
   const notice = chooseDataNotice({ ...COMPLETE, tracks: 'partlyStored' }, PREFERENCES);
 
   expect(notice.message).toBe('Tracks not fully downloaded');
+});
+
+test('does not call a layer incomplete where it is stored', () => {
+  const notice = chooseDataNotice({ ...COMPLETE, tracks: 'storedAtCenter' }, PREFERENCES);
+
+  expect(notice.message).toBe('Tracks may be missing outside your saved area');
 });

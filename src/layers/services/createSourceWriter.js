@@ -19,7 +19,7 @@ function createFilter(contents, layerId, geometryType, view) {
   if (geometryType === 'point') {
     return { files: [newestVersion.overview], geometryType, bbox: WORLD_BBOX };
   }
-  const selection = selectViewFiles(contents, layerId, view.bbox, view.zoom);
+  const selection = selectViewFiles(contents, layerId, view);
   return { files: listLevelFiles(selection, view.paddedBbox), geometryType, bbox: view.paddedBbox };
 }
 

@@ -44,12 +44,12 @@ export function createViewportUpdater({ cache, sync, partitionQueue, sourceWrite
     // The status must describe what was drawn, not what has been stored since.
     const contents = cache.store.getState();
     const { isSynchronizing } = sync.store.getState();
-    const drawnView = view;
+    const missingFiles = listMissingFiles(contents, layerId, view.bbox, view.zoom);
+    const drawnView = { ...view, isLoading: missingFiles.some(partitionQueue.canRequest) };
     try {
       await sourceWriter.writeLayerSources(layerId, drawnView);
       const status = getViewStatus(contents, layerId, drawnView, {
         isSynchronizing,
-        canRequest: partitionQueue.canRequest,
         hasShapes: Boolean(sourceWriter.store.getState()[getSourceKey(layerId, 'polygon')]),
       });
       store.setState({ [layerId]: status });

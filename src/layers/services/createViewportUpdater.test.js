@@ -1,4 +1,8 @@
-import { createFakeFileStore, createPoint } from '../../../dev/testing/createFakeFileStore';
+import {
+  createFakeFileStore,
+  createParcel,
+  createPoint,
+} from '../../../dev/testing/createFakeFileStore';
 import { createTestLayerData } from '../../../dev/testing/createTestLayerData';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
@@ -87,6 +91,53 @@ describe('choice of level', () => {
     await layers.showViewport({ bbox: [170, -44, 170.1, -43.9], zoom: 13 });
 
     expect(getStatus()).toBe('notCovered');
+  });
+});
+
+describe('a generalised level that is stored only around a region', () => {
+  const WIDE_VIEW = { bbox: [174, -40, 176.1, -39.9], zoom: 10 };
+
+  beforeEach(async () => {
+    const createPartition = (title, bbox, minZoom) => ({
+      bbox,
+      minZoom,
+      features: [createParcel(title, bbox, { title })],
+    });
+    fileStore.publishLayer({
+      id: 'publicAccess',
+      version: 2,
+      features: [createParcel('overview', BOTH_BBOX, { title: 'overview' })],
+      partitions: [
+        createPartition('west', WEST_BBOX, 9),
+        createPartition('east', EAST_BBOX, 9),
+        createPartition('detail', WEST_BBOX, 12),
+      ],
+    });
+    await layers.synchronize();
+    await layers.storeRegionData('region', WEST_BBOX);
+  });
+
+  test('gives way offline to the overview, which has no gap', async () => {
+    layers.setOnline(false);
+
+    await layers.showViewport(WIDE_VIEW);
+
+    expect(listDrawnTitles()).toEqual(['overview']);
+    expect(getStatus()).toBe('generalised');
+  });
+
+  test('stays drawn while the rest of the view loads', async () => {
+    const { partitions: index } = fileStore.files.get('publicAccess-2-index.json');
+    const east = index.find(({ bbox }) => bbox === EAST_BBOX);
+    fileStore.files.set(
+      east.url,
+      ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+    );
+
+    await layers.setViewport(WIDE_VIEW);
+
+    expect(listDrawnTitles()).toEqual(['west']);
+    layers.cancelRequests();
   });
 });
 

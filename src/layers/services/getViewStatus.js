@@ -1,6 +1,6 @@
 import { containsBbox, scaleBbox } from '../../geo/bbox';
 import { isLayerListed } from './layerVersions';
-import { listMissingFiles, listUncoveredBboxes, selectViewFiles } from './selectLayerFiles';
+import { listUncoveredBboxes, selectViewFiles } from './selectLayerFiles';
 
 const CENTER_SCALE = 0.01;
 
@@ -14,7 +14,8 @@ function isIncomplete(selection) {
 }
 
 function isCenterStored(contents, layerId, { bbox, zoom }) {
-  const selection = selectViewFiles(contents, layerId, scaleBbox(bbox, CENTER_SCALE), zoom);
+  const centerView = { bbox: scaleBbox(bbox, CENTER_SCALE), zoom };
+  const selection = selectViewFiles(contents, layerId, centerView);
   return selection.files.length > 0 && !isIncomplete(selection);
 }
 
@@ -29,18 +30,19 @@ function getCoverageStatus({ layerVersion, levelIndex }, view, hasShapes) {
 
 /**
  * Says how completely `view` shows a layer:
- * - `complete`, or `generalised` as the zoom calls for;
+ * - `complete`, or `generalised` when zooming in on the centre shows more detail;
  * - `partlyCovered`, `generalisedWithGaps` or `notCovered`: outside the publisher's coverage;
- * - `loading`, `partlyStored` or `storedAtCenter`: gaps, or a coarser level than the zoom's;
+ * - `loading` or `partlyStored`: gaps, or a coarser level than the zoom's;
+ * - `storedAtCenter`: gaps away from the centre only;
  * - `notStored` or `notListed`: there is no version to draw.
  */
-export function getViewStatus(contents, layerId, view, { isSynchronizing, canRequest, hasShapes }) {
-  const selection = selectViewFiles(contents, layerId, view.bbox, view.zoom);
+export function getViewStatus(contents, layerId, view, { isSynchronizing, hasShapes }) {
+  const selection = selectViewFiles(contents, layerId, view);
   if (!selection) return getAbsentLayerStatus(contents, layerId, isSynchronizing);
   if (isIncomplete(selection)) {
-    const missingFiles = listMissingFiles(contents, layerId, view.bbox, view.zoom);
-    if (missingFiles.some(canRequest)) return 'loading';
-    return isCenterStored(contents, layerId, view) ? 'storedAtCenter' : 'partlyStored';
+    if (view.isLoading) return 'loading';
+    if (!isCenterStored(contents, layerId, view)) return 'partlyStored';
+    if (selection.missingBboxes.length > 0) return 'storedAtCenter';
   }
   return getCoverageStatus(selection, view, hasShapes);
 }

@@ -69,15 +69,19 @@ export function selectDetailFiles(contents, layerId, bbox) {
 
 /**
  * Chooses the one version and level to draw for `bbox` at `zoom`, or returns `null` without a
- * version. `isFallback` is true when the level is coarser than `zoom` calls for.
+ * version. `isFallback` is true when the level is coarser than `zoom` calls for. A generalised level
+ * may have gaps only while it `isLoading`: untinted land misleads more than a coarser outline.
  */
-export function selectViewFiles(contents, layerId, bbox, zoom) {
+export function selectViewFiles(contents, layerId, { bbox, zoom, isLoading }) {
   const versions = listReadableVersions(contents, layerId);
   if (versions.length === 0) return null;
+  const areGapsAllowed = isLoading || findLevelIndex(versions[0], zoom) === 0;
+  const isSufficient = ({ missingBboxes, missingShare }) =>
+    areGapsAllowed ? missingShare <= MAX_MISSING_SHARE : missingBboxes.length === 0;
   const maxStepCount = Math.max(...versions.map((layerVersion) => layerVersion.levels.length));
   for (let stepCount = 0; ; stepCount += 1) {
     const selection = selectAtStep(contents, versions, bbox, zoom, stepCount);
-    if (selection.missingShare <= MAX_MISSING_SHARE || stepCount === maxStepCount) {
+    if (isSufficient(selection) || stepCount === maxStepCount) {
       return { ...selection, isFallback: stepCount > 0 };
     }
   }
