@@ -28,6 +28,14 @@ async function updateRegion(id) {
   return fixture.getRegion(id);
 }
 
+/** Makes every write to the user database fail while `isFull()`. */
+function failDatabaseWrites(isFull = () => true) {
+  const { userDatabase } = fixture.app;
+  const { run } = userDatabase;
+  userDatabase.run = (...parameters) =>
+    isFull() ? Promise.reject(new Error('database or disk is full')) : run(...parameters);
+}
+
 function setTileAge(path, ageDays) {
   getFiles().entries.get(path).modifiedAt = Date.now() - ageDays * DAY_MS;
 }
@@ -94,6 +102,15 @@ test('finishes at launch a deletion that a kill interrupted', async () => {
   await waitUntil(() => !fixture.app.layers.hasRegionData(id));
 
   expect(fixture.listTilePaths()).toEqual([]);
+});
+
+test('deletes a region when the disk is too full to record the deletion', async () => {
+  const { id } = await fixture.downloadRegion();
+  failDatabaseWrites(() => fixture.listTilePaths().length > 0);
+
+  await fixture.app.regions.deleteRegion(id);
+
+  expect(fixture.listRegions()).toEqual([]);
 });
 
 describe('an update', () => {
@@ -186,6 +203,30 @@ describe('a region that has lost files', () => {
     await waitUntil(() => fixture.getRegion(id).state === 'queued');
 
     expect(isUsable(fixture.getRegion(id))).toBe(false);
+  });
+
+  test('is not reported as ready when the disk is full', async () => {
+    const { id } = await fixture.downloadRegion();
+    fixture.app.services.network.setConnected(false);
+    await LOSSES['a tile']();
+    failDatabaseWrites();
+
+    await fixture.app.regions.verifyRegions();
+
+    expect(fixture.getRegion(id)).toMatchObject({ state: 'queued', hasMissingFiles: true });
+  });
+
+  test('does not complete when its layer data is lost during the tile download', async () => {
+    const files = getFiles();
+    const { writeBytes } = files;
+    jest.spyOn(files, 'writeBytes').mockImplementation(async (path, bytes) => {
+      if (path.startsWith('tiles/')) await LOSSES['its layer data'](fixture.listRegions()[0].id);
+      await writeBytes(path, bytes);
+    });
+
+    const region = await fixture.downloadRegion();
+
+    expect(region).toMatchObject({ state: 'failed', failureReason: 'missingFiles' });
   });
 
   test('is repaired by fetching only what is missing', async () => {

@@ -1,4 +1,5 @@
 import { nameSchema } from '../../format/userText';
+import { isDiskFull } from './downloadErrors';
 import { estimateRegion, findRefusal, getTileCoverage } from './estimateRegion';
 import { regionSettingsSchema } from './regionSchema';
 import { isPending } from './regionStates';
@@ -68,8 +69,20 @@ export function createRegionCommands(app, repository, queue) {
   }
 
   async function deleteRegion(id) {
-    await repository.markDeleted(id);
+    try {
+      await repository.markDeleted(id);
+    } catch (error) {
+      if (!isDiskFull(error)) throw error;
+      await queue.runBetweenJobs(() => markDeletedOnFullDisk(id));
+    }
     await purgeDeletedRegions();
+  }
+
+  /** Frees the tiles first, because writing the tombstone needs free space. */
+  async function markDeletedOnFullDisk(id) {
+    const otherRegions = repository.listRegions().filter((region) => region.id !== id);
+    await freeTiles(files, repository.findRegion(id), otherRegions);
+    await repository.markDeleted(id);
   }
 
   function cancelUpdate(id) {

@@ -1,7 +1,8 @@
 import { createDownloadQueue } from './createDownloadQueue';
 import { createRegionCommands } from './createRegionCommands';
 import { createRegionRepository } from './createRegionRepository';
-import { isUsable } from './regionStates';
+import { isDiskFull } from './downloadErrors';
+import { isPending, isUsable } from './regionStates';
 import { hasAllTiles } from './storedTiles';
 
 /** Everything about regions that needs no React Native: storage, the queue and its commands. */
@@ -19,14 +20,34 @@ export async function createRegionEngine(app) {
     );
   }
 
-  /** Flags each usable region that fails `isIntact`, and queues its repair. */
+  /** Flags a region that has lost files and queues it, in one write that a kill cannot split. */
+  async function queueRepair(id) {
+    const queuedAt = new Date().toISOString();
+    const changes = {
+      hasMissingFiles: true,
+      ...(!isPending(repository.findRegion(id)) && {
+        state: 'queued',
+        failureReason: null,
+        queuedAt,
+      }),
+    };
+    try {
+      await repository.updateRegion(id, changes);
+      await repository.saveProgress(id, 0);
+    } catch (error) {
+      if (!isDiskFull(error)) throw error;
+      repository.updateInMemory(id, changes);
+    }
+    queue.startNextJob();
+  }
+
+  /** Queues the repair of each usable region that fails `isIntact`. */
   async function repairRegions(isIntact) {
     for (const region of repository.listRegions().filter(isUsable)) {
       if (await isIntact(region)) continue;
       // The region can have been deleted, or downloaded again, during the check.
       if (repository.findRegion(region.id)?.completedAt !== region.completedAt) continue;
-      await repository.updateRegion(region.id, { hasMissingFiles: true });
-      await commands.queueRegion(region.id);
+      await queueRepair(region.id);
     }
   }
 

@@ -50,8 +50,9 @@ export async function downloadRegion(app, repository, region, { controller, onRa
   });
 
   const tiles = await measureTiles(app.services.files, coverage, signal);
-  if (!tiles.isComplete) {
-    throw new DownloadError('missingFiles', new Error('A stored tile is no longer on disk.'));
+  // A corrupt layer cache can have been rebuilt while the tiles were downloading.
+  if (!tiles.isComplete || !app.layers.hasRegionData(region.id)) {
+    throw new DownloadError('missingFiles', new Error('A stored file is no longer on disk.'));
   }
   await repository.saveColumnByteCounts(tiles.columnByteCounts);
   await repository.saveProgress(region.id, 1);
