@@ -39,11 +39,17 @@ function parseDocument(bytes, schema, url) {
 
 /** Reads styles, TileJSON and sprites from LINZ Basemaps. */
 export function createProviderClient({ fetch, config }) {
+  const keyParameter = `api=${encodeURIComponent(config.mapProviderKey)}`;
+
   function createUrl(path) {
     const separator = path.includes('?') ? '&' : '?';
-    const key = encodeURIComponent(config.mapProviderKey);
-    return `${config.mapProviderUrl}/${path}${separator}api=${key}`;
+    return `${config.mapProviderUrl}/${path}${separator}${keyParameter}`;
   }
+
+  const settingsByPlaceholder = Object.entries({
+    '{providerUrl}/': `${config.mapProviderUrl}/`,
+    'api={providerKey}': keyParameter,
+  });
 
   async function fetchBytes(url, options) {
     const limits = { ...options, maxByteCount: MAX_DOCUMENT_BYTE_COUNT };
@@ -60,6 +66,22 @@ export function createProviderClient({ fetch, config }) {
 
   return {
     terrainUrlTemplate: createUrl(TERRAIN_TILE_PATH),
+
+    /** Returns `style` as JSON without the provider's URL and key, which a later build may change. */
+    serializeStyle: (style) =>
+      settingsByPlaceholder.reduce(
+        (text, [placeholder, setting]) => text.replaceAll(setting, placeholder),
+        JSON.stringify(style),
+      ),
+
+    /** Reverses `serializeStyle` with this build's URL and key. */
+    parseStyle: (styleText) =>
+      JSON.parse(
+        settingsByPlaceholder.reduce(
+          (text, [placeholder, setting]) => text.replaceAll(placeholder, setting),
+          styleText,
+        ),
+      ),
 
     /** Returns the style with only visible layers and their sources, and TileJSON inlined. */
     async fetchStyle(stylePath, options) {

@@ -10,7 +10,7 @@ export function createStyleRepository(files, providerClient) {
   /** Returns the stored style, or `null` when it or any of its sprite files is missing or corrupt. */
   async function readStyle(basemapId) {
     try {
-      const style = JSON.parse(await files.readText(getStylePath(basemapId)));
+      const style = providerClient.parseStyle(await files.readText(getStylePath(basemapId)));
       const spritePaths = style.sprite
         ? SPRITE_SUFFIXES.map((suffix) => getSpritePath(basemapId) + suffix)
         : [];
@@ -24,8 +24,7 @@ export function createStyleRepository(files, providerClient) {
   /** Fetches the style of `basemap`, stores it if it changed, and returns `{ style, hasChanged }`. */
   async function refreshStyle(basemap, options) {
     const style = await providerClient.fetchStyle(basemap.stylePath, options);
-    const styleText = JSON.stringify(style);
-    if (styleText === JSON.stringify(await readStyle(basemap.id))) {
+    if (JSON.stringify(style) === JSON.stringify(await readStyle(basemap.id))) {
       return { style, hasChanged: false };
     }
     const spriteFiles = style.sprite
@@ -34,7 +33,7 @@ export function createStyleRepository(files, providerClient) {
     for (const { suffix, bytes } of spriteFiles) {
       await files.writeBytes(getSpritePath(basemap.id) + suffix, bytes);
     }
-    await files.writeText(getStylePath(basemap.id), styleText);
+    await files.writeText(getStylePath(basemap.id), providerClient.serializeStyle(style));
     return { style, hasChanged: true };
   }
 
