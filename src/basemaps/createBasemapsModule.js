@@ -39,7 +39,8 @@ export async function createBasemapsModule({ services, connectivity }) {
     const { style, hasChanged } = await styleRepository.refreshStyle(basemap, options);
     const { styles } = status.getState();
     if (hasChanged || !styles[basemap.id]) {
-      status.setState({ styles: { ...styles, [basemap.id]: style } });
+      // The map reloads with the new style, so an earlier error no longer holds.
+      status.setState({ styles: { ...styles, [basemap.id]: style }, hasLoadError: false });
     }
     return style;
   }
@@ -47,7 +48,8 @@ export async function createBasemapsModule({ services, connectivity }) {
   async function loadStyle(basemapId = store.getState().basemapId) {
     if (!isOnline()) return;
     await refreshStyle(getBasemap(basemapId)).catch(() => {
-      if (!status.getState().styles[basemapId]) status.setState({ hasLoadError: true });
+      const isChosen = basemapId === store.getState().basemapId;
+      if (isChosen && !status.getState().styles[basemapId]) status.setState({ hasLoadError: true });
     });
   }
 

@@ -53,3 +53,34 @@ test('remembers the chosen basemap', async () => {
 
   expect(restarted.basemaps.store.getState().basemapId).toBe('imagery');
 });
+
+test('uses the URL and key of the running build in a style that an earlier build stored', async () => {
+  const { services, basemaps } = await createModule();
+  await basemaps.storeTilesetAssets('vector');
+  const config = { mapProviderUrl: 'https://new.test/v1', mapProviderKey: 'new-key' };
+
+  const updated = await createModule(restartTestServices(services, { config }));
+
+  const [source] = Object.values(updated.basemaps.status.getState().styles.default.sources);
+  expect(source.tiles).toEqual([expect.stringMatching(/^https:\/\/new\.test\/v1\/.*api=new-key$/)]);
+});
+
+test('clears the load error once the style arrives', async () => {
+  const { basemaps } = await createModule();
+  servers.mapSource.setFault({ type: 'captivePortal' });
+  await basemaps.loadStyle();
+  servers.reset();
+
+  await basemaps.loadStyle();
+
+  expect(basemaps.status.getState().hasLoadError).toBe(false);
+});
+
+test('reports no load error for a basemap that is not the chosen one', async () => {
+  const { basemaps } = await createModule();
+  servers.mapSource.setFault({ type: 'captivePortal' });
+
+  await basemaps.loadStyle('imagery');
+
+  expect(basemaps.status.getState().hasLoadError).toBe(false);
+});

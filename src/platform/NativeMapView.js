@@ -70,8 +70,8 @@ export default function NativeMapView({
   useImperativeHandle(ref, () => createHandle(mapRef, cameraRef, sources), [sources]);
   useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds);
 
-  const reportLoadError = useEffectEvent((message) => callbacks.onLoadError?.(message));
-  useEffect(() => subscribeToMapErrors((message) => reportLoadError(message)), []);
+  const reportLoadError = useEffectEvent((failure) => callbacks.onLoadError?.(failure));
+  useEffect(() => subscribeToMapErrors((failure) => reportLoadError(failure)), []);
 
   async function handleStyleLoad() {
     setIsStyleLoaded(true);
@@ -103,7 +103,7 @@ export default function NativeMapView({
       onRegionIsChanging={forwardViewport(callbacks.onViewportMove)}
       onRegionDidChange={forwardViewport(callbacks.onViewportChange)}
       onDidFinishLoadingStyle={handleStyleLoad}
-      onDidFailLoadingMap={() => callbacks.onLoadError?.('Failed to load the map style.')}
+      onDidFailLoadingMap={() => callbacks.onLoadError?.({ sourceId: null })}
     >
       <Camera
         ref={cameraRef}

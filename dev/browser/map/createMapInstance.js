@@ -42,7 +42,7 @@ function reportMapError(event, getProps) {
   if (!sourceId && !error.url) {
     reportError(new Error(`Invalid map style: ${error.message}`));
   } else if (!(tile && error.status === 404)) {
-    getProps().onLoadError?.(error.message);
+    getProps().onLoadError?.({ sourceId: sourceId ?? null });
   }
 }
 

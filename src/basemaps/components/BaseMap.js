@@ -24,7 +24,7 @@ export default function BaseMap({
   const windowSize = useWindowDimensions();
   const [viewport, setViewport] = useState(() => createViewport(initialCamera, windowSize));
   const [readyKey, setReadyKey] = useState(null);
-  const { key, mapStyle, hiddenSourceIds, isStored } = useMapStyle(viewport, basemapId);
+  const { key, mapStyle, hiddenSourceIds, liveSourceIds } = useMapStyle(viewport, basemapId);
   const areGlyphsInstalled = useGlyphInstallation();
 
   useEffect(() => {
@@ -45,6 +45,11 @@ export default function BaseMap({
     onViewportChange?.(nextViewport);
   };
 
+  // A stored source has no tiles outside its regions, and an overlay is not the basemap.
+  const handleLoadError = ({ sourceId }) => {
+    if (sourceId === null || liveSourceIds.includes(sourceId)) basemaps.reportLoadError();
+  };
+
   return (
     <View style={styles.map}>
       {areGlyphsInstalled && (
@@ -56,8 +61,7 @@ export default function BaseMap({
           initialCamera={{ center: viewport.center, zoom: viewport.zoom }}
           onReady={() => setReadyKey(key)}
           onViewportChange={handleViewportChange}
-          // A stored source has no tiles outside its regions, which is not a failure.
-          onLoadError={() => !isStored && basemaps.reportLoadError()}
+          onLoadError={handleLoadError}
         />
       )}
     </View>

@@ -49,7 +49,8 @@ function listHiddenSourceIds({ providerStyle, storedMaxZoom }, isStored, isOutli
 }
 
 /**
- * Returns `{ key, mapStyle, hiddenSourceIds, isStored }` for a map that shows `viewport`.
+ * Returns `{ key, mapStyle, hiddenSourceIds, liveSourceIds }` for a map that shows `viewport`.
+ * `liveSourceIds` are the visible sources that read from the provider.
  * The native map cannot swap its style safely, so `key` changes whenever `mapStyle` does.
  */
 export function useMapStyle(viewport, basemapId) {
@@ -68,5 +69,6 @@ export function useMapStyle(viewport, basemapId) {
     () => listHiddenSourceIds(mounted, isStored, isOutlineVisible),
     [mounted, isStored, isOutlineVisible],
   );
-  return { key: mounted.key, mapStyle, hiddenSourceIds, isStored };
+  const liveSourceIds = isStored ? [] : Object.keys(mounted.providerStyle?.sources ?? {});
+  return { key: mounted.key, mapStyle, hiddenSourceIds, liveSourceIds };
 }
