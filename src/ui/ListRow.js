@@ -7,13 +7,34 @@ import Touchable from './Touchable';
 /**
  * A row with a title and subtitle. With `onPress` it is a button that ends in a chevron unless
  * `trailing` is given. `trailing` lies outside the button, so it can be a control of its own.
+ * A boolean `isExpanded` marks a row that shows and hides the content under it.
  */
-export default function ListRow({ title, subtitle, leading, trailing, onPress, style, ...props }) {
+export default function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  isExpanded,
+  onPress,
+  style,
+  ...props
+}) {
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text weight="semibold">{title}</Text>
+        <View style={styles.heading}>
+          <Text weight="semibold" style={styles.title}>
+            {title}
+          </Text>
+          {isExpanded !== undefined && (
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={16}
+              color="secondaryText"
+            />
+          )}
+        </View>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
     </>
@@ -23,6 +44,7 @@ export default function ListRow({ title, subtitle, leading, trailing, onPress, s
       {onPress ? (
         <Touchable
           label={[title, subtitle].filter(Boolean).join(', ')}
+          aria-expanded={isExpanded}
           {...props}
           onPress={onPress}
           style={styles.content}
@@ -51,4 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  title: { flexShrink: 1 },
 });

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import AccessLegend from '../../access/components/AccessLegend';
 import { useApp } from '../../app/useApp';
+import HuntFishListButton from '../../huntFish/components/HuntFishListButton';
 import LayerOptions from '../../recreation/components/LayerOptions';
 import Divider from '../../ui/Divider';
 import IconTile from '../../ui/IconTile';
@@ -18,14 +20,14 @@ function selectCopyMessage({ layers, isSynchronizing, failedLayerIds }, layerId)
   return failedLayerIds.includes(layerId) ? 'Couldn’t be updated. Showing your saved copy.' : null;
 }
 
-/** One layer of the Layers panel: its toggle and, while it is on, its legend and options. */
-export default function LayerSection({ layer }) {
+function LayerRow({ layer, ...rowProps }) {
   const { store, setLayerEnabled } = useApp().layers;
   const { id, name, icon, color, sourceBody, regionOnly, isEnabled } = layer;
   const copyMessage = useStore(store, (state) => selectCopyMessage(state, id));
   return (
-    <View>
+    <>
       <ListRow
+        {...rowProps}
         title={name}
         subtitle={regionOnly ? `${sourceBody} · One region only` : sourceBody}
         leading={<IconTile icon={icon} color={color} />}
@@ -36,13 +38,46 @@ export default function LayerSection({ layer }) {
       {isEnabled && copyMessage && (
         <Notice icon="cloud-download-outline" message={copyMessage} style={styles.notice} />
       )}
-      {isEnabled && id === 'publicAccess' && (
+    </>
+  );
+}
+
+function AccessSection({ layer }) {
+  return (
+    <>
+      <LayerRow layer={layer} />
+      {layer.isEnabled && (
         <View style={styles.accessOptions}>
           <OpacitySlider />
           <AccessLegend />
         </View>
       )}
-      {isEnabled && id !== 'publicAccess' && <LayerOptions layerId={id} />}
+    </>
+  );
+}
+
+function RecreationSection({ layer }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <LayerRow
+        layer={layer}
+        accessibilityHint="Shows or hides the legend"
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <LayerOptions layerId={layer.id} />}
+      {layer.id === 'huntFish' && layer.isEnabled && <HuntFishListButton />}
+    </>
+  );
+}
+
+/** One layer of the Layers panel. Only access land shows its legend before its row is pressed. */
+export default function LayerSection({ layer }) {
+  const Section = layer.id === 'publicAccess' ? AccessSection : RecreationSection;
+  return (
+    <View>
+      <Section layer={layer} />
       <Divider />
     </View>
   );

@@ -46,6 +46,15 @@ test('the regional layer says "One region only"', async () => {
   expect(screen.getByText('Regional council · One region only')).toBeOnTheScreen();
 });
 
+test('pressing the row of a recreation layer shows its legend', async () => {
+  await renderControls();
+  expect(screen.queryByText('Closed hut')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: /^Huts and campsites/ }));
+
+  expect(screen.getByText('Closed hut')).toBeOnTheScreen();
+});
+
 test('lists only the layers of the manifest', async () => {
   const { app, fileStore } = await renderControls();
   fileStore.publishLayer({ id: 'huts', features: [HUT] });
