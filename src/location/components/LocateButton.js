@@ -9,7 +9,7 @@ import { useColors } from '../../ui/useColors';
 
 const BUTTON_SIZE = 56;
 
-/** Turns location on and follows the position. It is filled while the map follows. */
+/** Turns location on and follows the position. Its arrow is solid while the map follows. */
 export default function LocateButton() {
   const { location } = useApp();
   const colors = useColors();
@@ -23,15 +23,15 @@ export default function LocateButton() {
       aria-selected={isFollowing}
       aria-busy={isSearching}
       onPress={location.locate}
-      style={[styles.button, { backgroundColor: isFollowing ? colors.accent : colors.surface }]}
+      style={[styles.button, { backgroundColor: colors.accent }]}
     >
       {isSearching ? (
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator color={colors.onAccent} />
       ) : (
         <Icon
           name={isFollowing ? 'navigate' : 'navigate-outline'}
           size={26}
-          color={isFollowing ? 'onAccent' : 'accent'}
+          color="onAccent"
           style={styles.icon}
         />
       )}
