@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
+import { useHasBasemapFailed } from '../../basemaps/hooks/useHasBasemapFailed';
 import { useIsOnline } from '../../network/useIsOnline';
 import MapNotice from './MapNotice';
 
@@ -10,21 +11,33 @@ const FAULT_MESSAGES = {
   invalid: 'The latest data couldn’t be read.',
 };
 
-/** Says that the map shows saved data, and whether the network or the file store is the cause. */
+function getFaultMessage(fileStoreFault, hasBasemapFailed) {
+  if (!hasBasemapFailed) return FAULT_MESSAGES[fileStoreFault];
+  return fileStoreFault ? 'Offline: the basemap and data didn’t load.' : 'The basemap didn’t load.';
+}
+
+/** One notice for a fault of the network, the file store or the map provider, with one retry. */
 export default function OfflineBanner() {
-  const { layers } = useApp();
+  const { basemaps, layers } = useApp();
   const isOnline = useIsOnline();
   const fileStoreFault = useStore(layers.store, (state) => state.fileStoreFault);
+  const hasBasemapFailed = useHasBasemapFailed();
+
+  function retryFailedServices() {
+    if (fileStoreFault) layers.synchronize();
+    if (hasBasemapFailed) basemaps.retryBasemap();
+  }
+
   if (!isOnline) {
     return <MapNotice icon="cloud-offline-outline" message="Offline. Showing saved maps." />;
   }
-  if (!fileStoreFault) return null;
+  if (!fileStoreFault && !hasBasemapFailed) return null;
   return (
     <MapNotice
       icon="cloud-offline-outline"
-      message={FAULT_MESSAGES[fileStoreFault]}
+      message={getFaultMessage(fileStoreFault, hasBasemapFailed)}
       actionLabel="Retry"
-      onPress={() => layers.synchronize()}
+      onPress={retryFailedServices}
     />
   );
 }
