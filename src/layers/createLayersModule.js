@@ -57,5 +57,5 @@ export async function createLayersModule({ services, connectivity, map }) {
     if (viewport?.bbox) layerData.setViewport(viewport);
   }
 
-  return { ...layerData, preferences, setLayerEnabled, showAllAccessLand, start };
+  return { ...layerData, preferences, setLayerEnabled, showAllAccessLand, followViewport, start };
 }

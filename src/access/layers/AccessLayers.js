@@ -1,28 +1,13 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
-import { useLayerSource } from '../../layers/hooks/useLayerSource';
-import MapSource from '../../map/components/MapSource';
 import { useFeaturePressTarget } from '../../popups/hooks/useFeaturePressTarget';
-import { createAccessLayers, PRESSABLE_LAYER_IDS } from './createAccessLayers';
+import AccessSource from './AccessSource';
+import { PRESSABLE_LAYER_IDS } from './createAccessLayers';
 
-const PALE_BASEMAP_IDS = ['default', 'relief'];
-
-/** Public access land: a translucent fill, an outline and, close up, the name of each type. */
+/** Public access land on the main map, where a tap opens its pop-up. */
 export default function AccessLayers() {
-  const { basemaps, layers } = useApp();
-  const { data, visibility } = useLayerSource('publicAccess', 'polygon');
-  const opacity = useStore(layers.preferences, (state) => state.accessOpacity);
-  const hiddenTypeIds = useStore(layers.preferences, (state) => state.hiddenAccessTypes);
-  const hasUnderlay = useStore(
-    basemaps.store,
-    (state) => !PALE_BASEMAP_IDS.includes(state.basemapId),
-  );
-  const mapLayers = useMemo(
-    () => createAccessLayers({ opacity, hiddenTypeIds, visibility, hasUnderlay }),
-    [opacity, hiddenTypeIds, visibility, hasUnderlay],
-  );
+  const basemapId = useStore(useApp().basemaps.store, (state) => state.basemapId);
   useFeaturePressTarget('publicAccess', PRESSABLE_LAYER_IDS);
-  return <MapSource id="access" data={data} layers={mapLayers} />;
+  return <AccessSource basemapId={basemapId} />;
 }

@@ -3,8 +3,11 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AccessSource from '../../access/layers/AccessSource';
 import { useApp } from '../../app/useApp';
 import BaseMap from '../../basemaps/components/BaseMap';
+import LayerDataNotice from '../../layers/components/LayerDataNotice';
+import { useLayerViewport } from '../../layers/hooks/useLayerViewport';
 import MapCredits from '../../map/components/MapCredits';
 import Screen from '../../ui/Screen';
 import RegionForm from '../components/RegionForm';
@@ -36,6 +39,8 @@ function AreaEditor({ preset, size }) {
       : createDefaultSelection(map.store.getState().viewport, size),
   );
   const [camera, setCamera] = useState(initialSelection.camera);
+  const [idleViewport, setIdleViewport] = useState(null);
+  useLayerViewport(idleViewport);
   const [draggedRectangle, setDraggedRectangle] = useState(initialSelection.rectangle);
   const rectangle = useMemo(() => clampToView(draggedRectangle, size), [draggedRectangle, size]);
   const [options, setOptions] = useState({
@@ -57,8 +62,13 @@ function AreaEditor({ preset, size }) {
         basemapId={options.basemapId}
         initialCamera={initialSelection.camera}
         onViewportMove={setCamera}
-        onViewportChange={setCamera}
-      />
+        onViewportChange={(viewport) => {
+          setCamera(viewport);
+          setIdleViewport(viewport);
+        }}
+      >
+        <AccessSource basemapId={options.basemapId} />
+      </BaseMap>
     ),
     [options.basemapId, initialSelection],
   );
@@ -73,6 +83,9 @@ function AreaEditor({ preset, size }) {
       <View style={[styles.map, size]}>
         {mapElement}
         <SelectionRectangle rectangle={rectangle} size={size} onMoveCorner={dragCorner}>
+          <View style={styles.notice}>
+            <LayerDataNotice />
+          </View>
           <MapCredits viewport={camera} style={styles.credits} />
         </SelectionRectangle>
       </View>
@@ -108,5 +121,13 @@ export default function RegionAreaScreen() {
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
+  notice: {
+    position: 'absolute',
+    top: 8,
+    left: 8,
+    right: 8,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
   credits: { position: 'absolute', left: 8, right: 8, bottom: 4 },
 });

@@ -95,6 +95,24 @@ describe('the area screen', () => {
     await renderScreen(<RegionAreaScreen />, { params });
   }
 
+  test('draws the access land of its own view', async () => {
+    await fixture.downloadRegion();
+
+    await renderAreaScreen({ bbox: WEST_REGION.bbox });
+
+    const getAccessData = () => fixture.app.services.map.getOverlay('access').data;
+    await waitFor(() => expect(getAccessData()).toMatch(/publicAccess-polygon/));
+  });
+
+  test('returns the layer sources to the main map when it closes', async () => {
+    const followViewport = jest.spyOn(fixture.app.layers, 'followViewport');
+    await renderAreaScreen({ bbox: WEST_REGION.bbox });
+
+    screen.unmount();
+
+    expect(followViewport).toHaveBeenLastCalledWith(fixture.app.map.store.getState().viewport);
+  });
+
   test('offers no online-only basemap', async () => {
     await renderAreaScreen();
 
