@@ -37,11 +37,16 @@ export function formatDistance(distanceM) {
   return `${formatNumber(distanceM / 1000, distanceM < 99950 ? 1 : 0)} km`;
 }
 
-/** Formats an area: "320 m²", "4.25 ha", "7,408 ha". */
-export function formatArea(areaM2) {
-  if (areaM2 < 1000) return `${formatNumber(areaM2)} m²`;
+/** Formats an area in hectares: "0.032 ha", "4.25 ha", "7,408 ha". */
+export function formatHectares(areaM2) {
   const areaHa = areaM2 / 10000;
+  if (areaHa < 0.1) return `${formatNumber(areaHa, 3)} ha`;
   return `${formatNumber(areaHa, areaHa < 100 ? 2 : 0)} ha`;
+}
+
+/** Formats a parcel's area: "320 m²", "4.25 ha". */
+export function formatArea(areaM2) {
+  return areaM2 < 1000 ? `${formatNumber(areaM2)} m²` : formatHectares(areaM2);
 }
 
 /** Formats a size in decimal units: "0.4 MB", "84 MB", "21.4 GB". */

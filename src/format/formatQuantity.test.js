@@ -3,6 +3,7 @@ import {
   formatByteCount,
   formatDirection,
   formatDistance,
+  formatHectares,
   formatLength,
   formatNumber,
 } from './formatQuantity';
@@ -15,6 +16,7 @@ test.each([
   [formatDistance, 213, '210 m'],
   [formatDistance, 997, '1.0 km'],
   [formatArea, 74083534, '7,408 ha'],
+  [formatHectares, 320, '0.032 ha'],
   [formatByteCount, 21.4e9, '21.4 GB'],
   [formatDirection, 350, 'north'],
 ])('%p formats %p as %p', (formatValue, value, expectedText) => {

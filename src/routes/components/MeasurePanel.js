@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApp } from '../../app/useApp';
-import { formatArea, formatCount, formatLength } from '../../format/formatQuantity';
+import { formatCount, formatHectares, formatLength } from '../../format/formatQuantity';
 import Sheet from '../../map/components/Sheet';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
@@ -75,7 +75,7 @@ export default function MeasurePanel({ onSave, onClose }) {
   return (
     <Sheet
       title={<LiveLength shape={shape} lengthM={lengthM} />}
-      subtitle={areaM2 === null ? countText : `${formatArea(areaM2)} · ${countText}`}
+      subtitle={areaM2 === null ? countText : `${formatHectares(areaM2)} · ${countText}`}
       actions={<EditButtons shape={shape} />}
       isDismissible={false}
       onClose={onClose}
