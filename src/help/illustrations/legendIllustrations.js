@@ -55,13 +55,18 @@ export function LayerSymbolList({ argument: layerId }) {
   return <LayerLegend layerId={layerId} />;
 }
 
+function describeDataDate({ version, dataDate }) {
+  if (dataDate) return formatDate(dataDate);
+  return version > 0 ? 'No date given' : 'Not on this phone yet';
+}
+
 export function LayerSourceList() {
-  return useListedLayers().map(({ id, icon, color, name, sourceBody, dataDate }) => (
+  return useListedLayers().map(({ id, icon, color, name, sourceBody, version, dataDate }) => (
     <LegendRow
       key={id}
       symbol={<IconTile icon={icon} color={color} />}
       title={name}
-      text={`${sourceBody} · ${dataDate ? formatDate(dataDate) : 'Not on this phone yet'}`}
+      text={`${sourceBody} · ${describeDataDate({ version, dataDate })}`}
     />
   ));
 }

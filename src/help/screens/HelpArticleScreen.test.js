@@ -35,3 +35,12 @@ test('disables a web link offline', async () => {
 
   expect(screen.getByRole('link', { name: /Fish & Game/ })).toBeDisabled();
 });
+
+test('does not describe a stored layer without a dataDate as missing', async () => {
+  const { layers } = app.layers.store.getState();
+  app.layers.store.setState({ layers: { ...layers, huts: { ...layers.huts, version: 1 } } });
+
+  await renderArticle('data-sources');
+
+  expect(screen.getByText(`${layers.huts.sourceBody} · No date given`)).toBeOnTheScreen();
+});
