@@ -12,9 +12,16 @@ import Touchable from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { getHelpArticle } from '../helpArticles';
 import { searchHelp } from '../services/searchHelp';
+import { hasSearchTerms } from '../services/searchTerms';
 import ArticleList from './ArticleList';
 
-const SUGGESTED_ARTICLE_IDS = ['access-colours', 'before-you-go', 'hunting-permits', 'glossary'];
+const SUGGESTED_ARTICLE_IDS = [
+  'emergency',
+  'access-colours',
+  'before-you-go',
+  'hunting-permits',
+  'glossary',
+];
 
 function ResultRow({ result }) {
   const colors = useColors();
@@ -46,17 +53,19 @@ function ResultRow({ result }) {
   );
 }
 
-/** The articles that match `query`, or suggestions when none does. */
+/** The articles that match `query`, or suggestions when none does or it is only "how do I". */
 export default function HelpResults({ query }) {
   const results = useMemo(() => searchHelp(query), [query]);
   if (results.length === 0) {
     return (
       <>
-        <EmptyState
-          icon="search"
-          title="No articles match"
-          message="Try a word or two, such as “paper road”, “dog” or “no signal”."
-        />
+        {hasSearchTerms(query) && (
+          <EmptyState
+            icon="search"
+            title="No articles match"
+            message="Try a word or two, such as “paper road”, “dog” or “no signal”."
+          />
+        )}
         <ArticleList title="Suggestions" articles={SUGGESTED_ARTICLE_IDS.map(getHelpArticle)} />
       </>
     );

@@ -51,6 +51,7 @@ test.each([
   ['a missing macron', 'taupo', 'fishing-licences'],
   ['a curly apostrophe', 'Queen’s Chain', 'rivers-and-coast'],
   ['a synonym', 'gun', 'firearms-and-dogs'],
+  ['an injury in a sentence', 'my mate broke his leg', 'emergency'],
 ])('handles %s', (_, query, expectedId) => {
   expect(listTopIds(query, 1)).toEqual([expectedId]);
 });

@@ -5,8 +5,10 @@ import { createSearchKey } from '../../search/services/createSearchKey';
 export const WORD_PATTERN = /([A-Za-z0-9\u00C0-\u024F\u0300-\u036F'’]+)/;
 
 const STOP_WORDS = new Set(
-  `a about am an and are at be can do does for from how i if im in is it its me my of on or should
-   that the there this to what whats when which why with you your`.split(/\s+/),
+  `a about am an and any are at be been but can cant could did do does doesnt dont for from get got
+   had has have he her here him his how i if im in into is it its ive just me my of on or our she
+   should so some that the their them there they this to too us was we were what whats when which
+   why will with would you your`.split(/\s+/),
 );
 
 export function splitWords(text) {
@@ -17,4 +19,9 @@ export function splitWords(text) {
 export function createSearchTerm(word) {
   const foldedWord = createSearchKey(word);
   return foldedWord === '' || STOP_WORDS.has(foldedWord) ? null : stemmer(foldedWord);
+}
+
+/** Returns whether `query` has any word other than a stop word. */
+export function hasSearchTerms(query) {
+  return splitWords(query).some(createSearchTerm);
 }
