@@ -44,7 +44,8 @@ export function createMarkerLayers(layerId, { visibility, minZoom = 0, overlapMi
       visibility,
       'icon-image': createMarkerExpression(layerId),
       'icon-size': ['interpolate', ['linear'], ['zoom'], 8, 0.55, 12, BADGE_ICON_SIZE],
-      'icon-padding': 0,
+      // Android reads this property as an array and crashes on a number.
+      'icon-padding': [0],
       'icon-allow-overlap': ['step', ['zoom'], false, overlapMinZoom, true],
     },
   };

@@ -15,6 +15,13 @@ const MAPLIBRE_DIRECTORY = path.dirname(
   require.resolve('@maplibre/maplibre-react-native/package.json'),
 );
 
+const IOS_STYLE_PATH = 'ios/components/layer/style/MLRNStyle.m';
+const ANDROID_STYLE_PATH =
+  'android/src/main/java/org/maplibre/reactnative/components/layer/style/MLRNStyleFactory.kt';
+
+const readNativeSource = (filePath) =>
+  readFileSync(path.join(MAPLIBRE_DIRECTORY, filePath), 'utf8');
+
 /** Renders the whole app on MapLibre's real components and returns each native layer's props. */
 async function renderNativeLayers() {
   const map = { MapView: NativeMapView, MapOverlay: NativeMapOverlay };
@@ -34,16 +41,26 @@ test('every layer of the app is anchored to a layer of the style', async () => {
 });
 
 test.each([
-  ['iOS', 'ios/components/layer/style/MLRNStyle.m'],
-  [
-    'Android',
-    'android/src/main/java/org/maplibre/reactnative/components/layer/style/MLRNStyleFactory.kt',
-  ],
+  ['iOS', IOS_STYLE_PATH],
+  ['Android', ANDROID_STYLE_PATH],
 ])('MapLibre on %s implements every style property that the app sets', async (_name, filePath) => {
-  const nativeSource = readFileSync(path.join(MAPLIBRE_DIRECTORY, filePath), 'utf8');
+  const nativeSource = readNativeSource(filePath);
 
   const layers = await renderNativeLayers();
 
   const propertyNames = layers.flatMap((layer) => Object.keys(layer.reactStyle));
   expect(propertyNames.filter((name) => !nativeSource.includes(`"${name}"`))).toEqual([]);
+});
+
+test('no style property that Android reads as an array is set to a number', async () => {
+  const nativeSource = readNativeSource(ANDROID_STYLE_PATH);
+  const isReadAsArray = (name) => nativeSource.includes(`.${name}(styleValue.getFloatArray(`);
+
+  const layers = await renderNativeLayers();
+
+  const numberPropertyNames = layers
+    .flatMap((layer) => Object.entries(layer.reactStyle))
+    .filter(([, { stylevalue }]) => stylevalue.type === 'number')
+    .map(([name]) => name);
+  expect(numberPropertyNames.filter(isReadAsArray)).toEqual([]);
 });
