@@ -14,8 +14,10 @@ export class RequestError extends Error {
   }
 }
 
-async function readBody(response, url, maxByteCount, onChunk) {
+async function readBody(response, url, maxByteCount, { signal, onChunk }) {
   const reader = response.body?.getReader();
+  // On iOS, a connection that drops before the first read leaves that read pending, even on abort.
+  signal.addEventListener('abort', () => reader?.cancel().catch(() => {}));
   const chunks = [];
   let byteCount = 0;
   while (reader) {
@@ -77,8 +79,11 @@ export async function fetchResource(fetch, url, options = {}) {
         signal: controller.signal,
       });
       assertResponseAccepted(response, url, maxByteCount);
-      const bytes = await readBody(response, url, maxByteCount, restartTimer);
-      // An aborted native stream can end like a complete one.
+      const bytes = await readBody(response, url, maxByteCount, {
+        signal: controller.signal,
+        onChunk: restartTimer,
+      });
+      // A cancelled stream ends like a complete one.
       if (abortReason) throw new RequestError(abortReason, url);
       return { bytes, status: response.status, contentType: response.headers.get('Content-Type') };
     } catch (error) {

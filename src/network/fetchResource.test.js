@@ -15,6 +15,14 @@ test('times out after 15 s without an answer', async () => {
   await expect(request).rejects.toMatchObject({ reason: 'timeout' });
 });
 
+test('times out on a body stream that ignores the abort signal', async () => {
+  const fetch = async () => new Response(new ReadableStream());
+
+  const request = fetchResource(fetch, URL_WITH_KEY, { timeoutMs: 1 });
+
+  await expect(request).rejects.toMatchObject({ reason: 'timeout' });
+});
+
 test('reports a cancelled request as cancelled', async () => {
   const controller = new AbortController();
   const request = fetchResource(fetchNever, URL_WITH_KEY, { signal: controller.signal });
