@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
 import Button from '../../ui/Button';
+import DialogModal from '../../ui/DialogModal';
 import EmptyState from '../../ui/EmptyState';
 import HelpLink from '../../ui/HelpLink';
 import Screen, { SCREEN_CONTENT_STYLE } from '../../ui/Screen';
@@ -79,7 +80,11 @@ export default function RegionsScreen() {
           />
         }
       />
-      {dialog && <RegionDialogs dialog={dialog} actions={actions} onChange={setDialog} />}
+      {dialog && (
+        <DialogModal>
+          <RegionDialogs dialog={dialog} actions={actions} onChange={setDialog} />
+        </DialogModal>
+      )}
     </Screen>
   );
 }

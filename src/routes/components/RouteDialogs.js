@@ -1,6 +1,7 @@
 import { useApp } from '../../app/useApp';
 import ActionMenu from '../../ui/ActionMenu';
 import ConfirmDialog from '../../ui/ConfirmDialog';
+import DialogModal from '../../ui/DialogModal';
 import NameDialog from '../../ui/NameDialog';
 import { isEditableRoute } from '../services/routeGeometry';
 import TrackPartDialog from './TrackPartDialog';
@@ -78,5 +79,9 @@ const DIALOGS = {
 export default function RouteDialogs({ actions }) {
   if (!actions.dialog) return null;
   const OpenDialog = DIALOGS[actions.dialog.type];
-  return <OpenDialog route={actions.dialog.route} actions={actions} />;
+  return (
+    <DialogModal>
+      <OpenDialog route={actions.dialog.route} actions={actions} />
+    </DialogModal>
+  );
 }

@@ -1,6 +1,7 @@
 import { useApp } from '../../app/useApp';
 import ActionMenu from '../../ui/ActionMenu';
 import ConfirmDialog from '../../ui/ConfirmDialog';
+import DialogModal from '../../ui/DialogModal';
 import WaypointEditor from './WaypointEditor';
 
 function WaypointMenu({ waypoint, actions }) {
@@ -48,5 +49,9 @@ const DIALOGS = { menu: WaypointMenu, edit: EditDialog, delete: DeleteDialog };
 export default function WaypointDialogs({ actions }) {
   if (!actions.dialog) return null;
   const OpenDialog = DIALOGS[actions.dialog.type];
-  return <OpenDialog waypoint={actions.dialog.waypoint} actions={actions} />;
+  return (
+    <DialogModal>
+      <OpenDialog waypoint={actions.dialog.waypoint} actions={actions} />
+    </DialogModal>
+  );
 }
