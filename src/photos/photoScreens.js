@@ -1,5 +1,5 @@
 import PhotoViewerScreen from './screens/PhotoViewerScreen';
 
 export const PHOTO_SCREENS = {
-  PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' } },
+  PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' }, hidesTabBar: true },
 };

@@ -4,6 +4,7 @@ import { useApp } from '../../app/useApp';
 import CameraDriver from '../components/CameraDriver';
 import MapCanvas from '../components/MapCanvas';
 import MapControls from '../components/MapControls';
+import MapStatusBar from '../components/MapStatusBar';
 import { useMapVisibility } from '../hooks/useMapVisibility';
 
 export default function MapScreen() {
@@ -21,6 +22,7 @@ export default function MapScreen() {
       <MapCanvas />
       <MapControls />
       <CameraDriver />
+      <MapStatusBar />
     </View>
   );
 }
