@@ -41,6 +41,7 @@ export default function Screen({ title, hasBackButton, action, isScrollable = tr
       {isScrollable ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         >

@@ -90,7 +90,8 @@ export default function Sheet({
           onClose={isDismissible ? closeSheet : null}
           onLayout={({ nativeEvent }) => setHeaderHeight(Math.ceil(nativeEvent.layout.height))}
         />
-        <BottomSheetScrollView testID="sheet-content">
+        {/* A dialog opened from the content would otherwise lose its first tap to the keyboard. */}
+        <BottomSheetScrollView testID="sheet-content" keyboardShouldPersistTaps="handled">
           <View
             onLayout={({ nativeEvent }) => setContentHeight(Math.ceil(nativeEvent.layout.height))}
             style={[styles.content, contentStyle]}

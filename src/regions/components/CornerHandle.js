@@ -28,7 +28,8 @@ export default function CornerHandle({ corner, x, y, onMove }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS does not map the "slider" role to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={corner.label}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={moveByStep}
