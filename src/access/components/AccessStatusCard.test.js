@@ -96,6 +96,21 @@ describe('AccessStatusCard', () => {
     expect(screen.getByText('Checking access…')).toBeTruthy();
   });
 
+  test.each([
+    [{ eastM: -55 }, 'You’re on conservation land'],
+    [{ eastM: -30 }, 'Checking access…'],
+    [{ eastM: -60, accuracyM: 30 }, 'Checking access…'],
+  ])('while %j is being read after a fix 60 m inside, says %s', async (fix, expectedTitle) => {
+    const app = await renderWithAccessData(<AccessStatusCard />);
+    await setLocation(app, { eastM: -60 });
+    await screen.findByText('You’re on conservation land');
+    jest.spyOn(app.layers, 'queryDetail').mockReturnValue(new Promise(() => {}));
+
+    await setLocation(app, fix);
+
+    expect(screen.getByText(expectedTitle)).toBeTruthy();
+  });
+
   test('says so when the stored data cannot be read', async () => {
     const app = await renderWithAccessData(<AccessStatusCard />);
     jest.spyOn(app.layers, 'queryDetail').mockRejectedValue(new Error('disk I/O error'));

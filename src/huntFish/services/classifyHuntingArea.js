@@ -29,8 +29,9 @@ function findNearestResult(results) {
 }
 
 /**
- * Returns `{ status, area }` for a position: inside, nearBoundary, outside or unknown. Outside,
- * `nearby` holds the nearest `area` within the search radius, with its distance and bearing.
+ * Returns `{ status, area }` for a position: inside, nearBoundary, outside or unknown. An `area`
+ * comes with its `boundaryDistanceM`. Outside, `nearby` holds the nearest `area` within the search
+ * radius, with its distance and bearing.
  * Areas are classified one by one, not as a union, because adjoining blocks have different rules.
  */
 export function classifyHuntingArea({ coordinates, accuracyM, features, isComplete }) {
@@ -44,12 +45,15 @@ export function classifyHuntingArea({ coordinates, accuracyM, features, isComple
   // Missing data could hold a more restrictive area, so only a prohibition stands without it.
   const isProhibited = match?.area.properties.huntingStatus === 'prohibited';
   if (!isComplete && !isProhibited) return UNKNOWN_HUNTING_AREA;
-  if (match) return { status: match.status, area: match.area };
+  if (match) {
+    const { status, area, boundaryDistanceM } = match;
+    return { status, area, boundaryDistanceM };
+  }
   return { status: 'outside', area: null, nearby: findNearestResult(results) };
 }
 
 /** Classifies a position against the stored hunting areas, whatever the layer's filter. */
-export async function findHuntingArea(layers, coordinates, accuracyM = 0) {
+export async function findHuntingArea(layers, { coordinates, accuracyM }) {
   if (!isAccuracySufficient(accuracyM)) return UNKNOWN_HUNTING_AREA;
   const bbox = getSearchBbox(coordinates);
   const { features, isComplete } = await layers.queryDetail('huntFish', bbox, {

@@ -48,6 +48,7 @@ describe('classifyHuntingArea', () => {
     expect(classifyAt(moveEast(980), [neighbour, OPEN_AREA])).toEqual({
       status: 'nearBoundary',
       area: OPEN_AREA,
+      boundaryDistanceM: expect.closeTo(22.6, 0),
     });
   });
 
@@ -61,6 +62,7 @@ describe('classifyHuntingArea', () => {
     expect(classifyAt(CENTER, [OPEN_AREA, nearbyArea])).toEqual({
       status: 'nearBoundary',
       area: nearbyArea,
+      boundaryDistanceM: expect.closeTo(17.4, 0),
     });
   });
 
