@@ -1,8 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import { scheduleRefreshes } from '../fileStore/scheduleRefreshes';
-import { listNewsItems, markNewsItemsRead, mergeNewsItems } from './services/newsRepository';
-import { parseNews } from './services/parseNews';
+import {
+  deleteWithdrawnItems,
+  listNewsItems,
+  markNewsItemsRead,
+  mergeNewsItems,
+} from './services/newsRepository';
+import { listPublishedIds, parseNews } from './services/parseNews';
 
 /** Holds the publisher's news: `{ items, isRefreshing, hasFailed }`, with items newest first. */
 export async function createNewsModule({ userDatabase, connectivity, layers }) {
@@ -17,6 +22,7 @@ export async function createNewsModule({ userDatabase, connectivity, layers }) {
     try {
       const content = await layers.fileStore.fetchJson('news.json', { signal: controller.signal });
       await mergeNewsItems(userDatabase, parseNews(content));
+      await deleteWithdrawnItems(userDatabase, listPublishedIds(content));
       store.setState({ items: await listNewsItems(userDatabase), hasFailed: false });
     } catch {
       store.setState({ hasFailed: true });

@@ -67,6 +67,22 @@ test('merges by id: edits, adds and keeps items', async () => {
   expect(listTitles()).toEqual(['added', 'new', 'kept']);
 });
 
+test('removes an alert that has left the file', async () => {
+  await publishNews([createItem('lifted', 'alert'), createItem('current', 'warning')]);
+
+  await publishNews([createItem('current', 'warning')]);
+
+  expect(listTitles()).toEqual(['current']);
+});
+
+test('keeps an alert whose new version is malformed', async () => {
+  await publishNews([createItem('slip', 'alert')]);
+
+  await publishNews([createItem('slip', 'alert', 0, { title: '' }), createItem('other', 'layer')]);
+
+  expect(listTitles()).toEqual(['slip', 'other']);
+});
+
 test('keeps the read state of a merged item', async () => {
   await publishNews([createItem('first', 'layer')]);
   await act(() => app.news.markAllRead());

@@ -1,3 +1,5 @@
+import { PINNED_KINDS } from './orderNewsItems';
+
 /** Returns every saved item, newest first. */
 export async function listNewsItems(database) {
   const rows = await database.getAll(
@@ -18,6 +20,15 @@ export function mergeNewsItems(database, items) {
      ON CONFLICT (id) DO UPDATE SET kind = excluded.kind, title = excluded.title,
        body = excluded.body, url = excluded.url, published_at = excluded.published_at`,
     [JSON.stringify(items)],
+  );
+}
+
+/** Deletes the warnings and alerts that the publisher has withdrawn. Other kinds stay as history. */
+export function deleteWithdrawnItems(database, publishedIds) {
+  return database.run(
+    `DELETE FROM news_items
+     WHERE kind IN (SELECT value FROM json_each(?)) AND id NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(PINNED_KINDS), JSON.stringify(publishedIds)],
   );
 }
 

@@ -1,4 +1,4 @@
-const PINNED_KINDS = ['warning', 'alert'];
+export const PINNED_KINDS = ['warning', 'alert'];
 const PINNED_DURATION_MS = 7 * 24 * 60 * 60 * 1000;
 
 export function isNewsItemPinned({ kind, publishedAt }, now) {

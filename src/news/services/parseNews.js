@@ -27,3 +27,8 @@ export function parseNews(content) {
   }
   return validItems;
 }
+
+/** Returns every id in a valid news.json, so that an item with a bad field is not withdrawn. */
+export function listPublishedIds(content) {
+  return content.items.map((item) => item?.id).filter((id) => typeof id === 'string');
+}
