@@ -13,9 +13,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './app/ErrorBoundary';
 import FailureScreen from './app/FailureScreen';
+import { resetSettings } from './app/resetSettings';
 import { AppContext } from './app/useApp';
 import { useStartedApp } from './app/useStartedApp';
 import TabNavigator from './navigation/TabNavigator';
+import Button from './ui/Button';
 import ThemeProvider from './ui/ThemeProvider';
 import ToastHost from './ui/ToastHost';
 
@@ -45,7 +47,10 @@ export default function App({ services }) {
           <StatusBar style="auto" />
           {app ? (
             <AppContext value={app}>
-              <ErrorBoundary onReset={app.map.resetInterface}>
+              <ErrorBoundary
+                onReset={app.map.resetInterface}
+                onResetSettings={() => resetSettings(app)}
+              >
                 <TabNavigator />
               </ErrorBoundary>
               <ToastHost />
@@ -54,9 +59,9 @@ export default function App({ services }) {
             <FailureScreen
               title="Fenceline couldn’t start"
               message="Nothing has been deleted. If your phone is full, free up some space and try again."
-              actionLabel="Try again"
-              onAction={retryStart}
-            />
+            >
+              <Button label="Try again" onPress={retryStart} />
+            </FailureScreen>
           )}
         </ThemeProvider>
       </SafeAreaProvider>

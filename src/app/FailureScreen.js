@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import { useColors } from '../ui/useColors';
 
-export default function FailureScreen({ title, message, actionLabel, onAction }) {
+/** Fills the screen with a failure. `children` are its actions. */
+export default function FailureScreen({ title, message, children }) {
   const colors = useColors();
   return (
     <ScrollView
@@ -12,7 +12,7 @@ export default function FailureScreen({ title, message, actionLabel, onAction })
       contentContainerStyle={styles.content}
     >
       <EmptyState icon="alert-circle-outline" tone="danger" title={title} message={message}>
-        <Button label={actionLabel} onPress={onAction} />
+        {children}
       </EmptyState>
     </ScrollView>
   );

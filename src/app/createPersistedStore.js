@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-function parseStoredState(text, schema) {
+async function readStoredState(keyValueStorage, key, schema) {
   try {
-    return schema.parse(JSON.parse(text) ?? {});
+    return schema.parse(JSON.parse(await keyValueStorage.getItem(key)) ?? {});
   } catch {
     return schema.parse({});
   }
@@ -11,15 +11,16 @@ function parseStoredState(text, schema) {
 /**
  * Returns a hydrated Zustand store that saves every change under `name`.
  * `schema` is a Zod object whose fields have `.catch()` defaults, so one corrupt field resets alone.
+ * The store's `resetState()` restores every default.
  */
 export async function createPersistedStore(keyValueStorage, name, schema) {
   const key = `fenceline.${name}`;
-  const initialState = parseStoredState(await keyValueStorage.getItem(key), schema);
+  const initialState = await readStoredState(keyValueStorage, key, schema);
   const store = createStore(() => initialState);
   store.subscribe((state) => {
     keyValueStorage
       .setItem(key, JSON.stringify(state))
       .catch((error) => console.warn(`Saving "${key}" failed: ${error.message}`));
   });
-  return store;
+  return { ...store, resetState: () => store.setState(schema.parse({})) };
 }

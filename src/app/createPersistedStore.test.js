@@ -13,3 +13,11 @@ test('resets only the field that is corrupt', async () => {
 test.each([null, '{"opac', '[]', '7'])('uses the defaults for stored text %j', async (text) => {
   expect(await readState(text)).toEqual({ opacity: 0.4, isOn: true });
 });
+
+test('uses the defaults when the stored value cannot be read', async () => {
+  const getItem = () => Promise.reject(new Error('Row too big to fit into CursorWindow'));
+
+  const store = await createPersistedStore({ getItem }, 'test', schema);
+
+  expect(store.getState()).toEqual({ opacity: 0.4, isOn: true });
+});

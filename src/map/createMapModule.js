@@ -11,7 +11,7 @@ const SIZE_BEFORE_LAYOUT = { width: 390, height: 750 };
 const lastViewSchema = z.object({
   camera: z
     .object({
-      center: z.tuple([z.number(), z.number().min(-85).max(85)]),
+      center: z.tuple([z.number().min(-360).max(360), z.number().min(-85).max(85)]),
       zoom: z.number().min(0).max(22),
     })
     .catch(NEW_ZEALAND_CAMERA),
@@ -65,6 +65,11 @@ function createViewportHandlers(store, lastView) {
       isUserPanning = false;
       store.setState({ viewport: { center, zoom, bbox } });
       lastView.setState({ camera: { center, zoom } });
+    },
+    /** Sets where the next map to mount opens. */
+    resetViewport() {
+      lastView.resetState();
+      store.setState({ viewport: createViewport(NEW_ZEALAND_CAMERA, SIZE_BEFORE_LAYOUT) });
     },
   };
 }

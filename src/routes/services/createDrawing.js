@@ -9,8 +9,10 @@ import { MAX_VERTEX_COUNT, MIN_CLOSED_VERTEX_COUNT } from './routeGeometry';
 const EMPTY_SHAPE = { vertices: [], closed: false };
 const EMPTY_DRAWING = { shape: EMPTY_SHAPE, routeId: null, name: '', hasChanges: false };
 
+const vertexSchema = z.tuple([z.number().min(-360).max(360), z.number().min(-90).max(90)]);
+
 const shapeSchema = z.object({
-  vertices: z.array(z.tuple([z.number(), z.number()])).max(MAX_VERTEX_COUNT),
+  vertices: z.array(vertexSchema).max(MAX_VERTEX_COUNT),
   closed: z.boolean(),
 });
 
