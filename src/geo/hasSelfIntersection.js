@@ -1,4 +1,5 @@
-import Flatbush from 'flatbush';
+import { isSamePosition } from './positions';
+import { buildRingTree, visitSegments } from './ringTree';
 
 function getOrientation(from, to, position) {
   return Math.sign(
@@ -6,42 +7,39 @@ function getOrientation(from, to, position) {
   );
 }
 
-/** Tests two segments whose bboxes overlap, so collinear segments intersect. */
-function intersectsSegment([firstStart, firstEnd], [secondStart, secondEnd]) {
-  const straddlesLine = (from, to, start, end) =>
-    getOrientation(from, to, start) * getOrientation(from, to, end) <= 0;
-  return (
-    straddlesLine(firstStart, firstEnd, secondStart, secondEnd) &&
-    straddlesLine(secondStart, secondEnd, firstStart, firstEnd)
-  );
+function straddlesLine(from, to, start, end) {
+  return getOrientation(from, to, start) * getOrientation(from, to, end) <= 0;
 }
 
-function getSegmentBbox([start, end]) {
-  return [
+/** Tests the segment from `start` to `end` against each non-adjacent segment of `ringTree`. */
+function intersectsRing(ringTree, start, end) {
+  const bbox = [
     Math.min(start[0], end[0]),
     Math.min(start[1], end[1]),
     Math.max(start[0], end[0]),
     Math.max(start[1], end[1]),
   ];
+  let hasIntersection = false;
+  // The bboxes of the two segments overlap, so collinear segments intersect.
+  visitSegments(ringTree, bbox, (from, to) => {
+    const isSameOrAdjacent = from === start || from === end || to === start;
+    if (isSameOrAdjacent) return;
+    hasIntersection ||= straddlesLine(start, end, from, to) && straddlesLine(from, to, start, end);
+  });
+  return hasIntersection;
 }
 
 /** Returns whether `ring` (last position equal to the first) crosses or touches itself. */
 export function hasSelfIntersection(ring) {
-  const segments = ring
-    .slice(1)
-    .map((end, index) => [ring[index], end])
-    .filter(([start, end]) => start[0] !== end[0] || start[1] !== end[1]);
-  if (segments.length < 4) return false;
+  const vertices = ring.filter(
+    (position, index) => index > 0 && !isSamePosition(position, ring[index - 1]),
+  );
+  if (vertices.length < 4) return false;
 
-  const spatialIndex = new Flatbush(segments.length);
-  segments.forEach((segment) => spatialIndex.add(...getSegmentBbox(segment)));
-  spatialIndex.finish();
-
-  return segments.some((segment, index) =>
-    spatialIndex.search(...getSegmentBbox(segment)).some((otherIndex) => {
-      const indexGap = otherIndex - index;
-      const isAdjacent = indexGap === 1 || indexGap === segments.length - 1;
-      return indexGap > 0 && !isAdjacent && intersectsSegment(segment, segments[otherIndex]);
-    }),
+  const ringTree = buildRingTree(vertices);
+  // There is no tree for collinear vertices, whose segments must overlap.
+  if (!ringTree) return true;
+  return vertices.some((start, index) =>
+    intersectsRing(ringTree, start, vertices[(index + 1) % vertices.length]),
   );
 }

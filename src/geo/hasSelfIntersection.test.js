@@ -18,6 +18,7 @@ test.each([
 test.each([
   ['a bow tie', '0,0 4,4 4,0 0,4'],
   ['a crossing of the closing segment', '0,0 4,0 0,4 4,4'],
+  ['four collinear vertices', '0,0 1,0 2,0 3,0'],
   ['a crossing at a vertex', '0,0 2,2 4,4 4,0 2,2 0,4'],
 ])('finds the intersection in %s', (_, text) => {
   expect(hasSelfIntersection(parseRing(text))).toBe(true);

@@ -2,10 +2,10 @@ const MAP_TILE_SIZE = 512;
 const EQUATOR_LENGTH_M = 40075016.686;
 
 /** Returns the fractional Web Mercator tile position `[x, y]` of `[lon, lat]` at `zoom`. */
-export function convertToTilePosition([longitude, latitude], zoom) {
+export function convertToTilePosition(position, zoom) {
   const tileCount = 2 ** zoom;
-  const mercatorY = Math.asinh(Math.tan((latitude * Math.PI) / 180));
-  return [((longitude + 180) / 360) * tileCount, ((1 - mercatorY / Math.PI) / 2) * tileCount];
+  const mercatorY = Math.asinh(Math.tan((position[1] * Math.PI) / 180));
+  return [((position[0] + 180) / 360) * tileCount, ((1 - mercatorY / Math.PI) / 2) * tileCount];
 }
 
 /** The inverse of `convertToTilePosition`. */
@@ -34,9 +34,9 @@ export function getMetresPerPoint(latitude, zoom) {
 
 /** Returns the screen offset `[x, y]` of `coordinates` from the centre of a north-up viewport. */
 export function projectToOffset(coordinates, { center, zoom }) {
-  const [x, y] = convertToTilePosition(coordinates, zoom);
-  const [centerX, centerY] = convertToTilePosition(center, zoom);
-  return [(x - centerX) * MAP_TILE_SIZE, (y - centerY) * MAP_TILE_SIZE];
+  const position = convertToTilePosition(coordinates, zoom);
+  const origin = convertToTilePosition(center, zoom);
+  return [(position[0] - origin[0]) * MAP_TILE_SIZE, (position[1] - origin[1]) * MAP_TILE_SIZE];
 }
 
 /** The inverse of `projectToOffset`. */

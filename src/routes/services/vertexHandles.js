@@ -29,8 +29,8 @@ export function listHandleIndexes(vertices, zoom) {
 /** Returns `{ index, x, y }` for each handle in a map view with the given `viewport` and `size`. */
 export function listHandles(vertices, { viewport, size }) {
   return listHandleIndexes(vertices, viewport.zoom).map((index) => {
-    const [offsetX, offsetY] = projectToOffset(vertices[index], viewport);
-    return { index, x: size.width / 2 + offsetX, y: size.height / 2 + offsetY };
+    const offset = projectToOffset(vertices[index], viewport);
+    return { index, x: size.width / 2 + offset[0], y: size.height / 2 + offset[1] };
   });
 }
 
