@@ -33,7 +33,7 @@ export async function createRoutesModule(app) {
   /** Reads the routes again after their geometry has changed in the database. */
   async function reloadRoutes() {
     store.setState({ routes: await selectRoutes(userDatabase) });
-    await mapFile.rewrite();
+    await mapFile.update();
   }
 
   async function updateRoute(routeId, changes) {
@@ -99,7 +99,7 @@ export async function createRoutesModule(app) {
   }
 
   function start() {
-    if (routes.length > 0) mapFile.rewrite();
+    if (routes.length > 0) mapFile.update();
   }
 
   return {

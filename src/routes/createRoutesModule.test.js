@@ -130,3 +130,25 @@ test('writes saved routes to the GeoJSON file that the map draws', async () => {
     { properties: { routeId }, geometry: { type: 'MultiLineString', coordinates: [SQUARE] } },
   ]);
 });
+
+test('a launch reuses the map file of unchanged routes', async () => {
+  const { app } = await createAppWithRoute();
+  const { routes, services } = await createApp(restartTestServices(app.services));
+  const writeText = jest.spyOn(services.files, 'writeText');
+
+  routes.start();
+  await new Promise((resolve) => routes.mapFileStore.subscribe(resolve));
+
+  expect(writeText).not.toHaveBeenCalled();
+});
+
+test('an edited route gets a new map file', async () => {
+  const { routes, routeId } = await createAppWithRoute();
+  const previousUri = routes.mapFileStore.getState().uri;
+  await routes.editRoute(routeId);
+  routes.drawing.removeVertex(0);
+
+  await routes.saveDrawing('Ridge');
+
+  expect(routes.mapFileStore.getState().uri).not.toBe(previousUri);
+});

@@ -42,6 +42,14 @@ export async function selectRoutesGeoJson(database) {
   return `{"type":"FeatureCollection","features":[${features ?? ''}]}`;
 }
 
+/** Returns text that changes whenever a route is added, edited or deleted. */
+export async function selectRoutesSummary(database) {
+  const { summary } = await database.getFirst(
+    'SELECT group_concat(id || updated_at || length_m) AS summary FROM routes',
+  );
+  return summary ?? '';
+}
+
 /** Inserts `route` or replaces the one with its id. It writes two rows: pass a transaction. */
 export async function upsertRoute(transaction, route) {
   await transaction.run(
