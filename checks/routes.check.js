@@ -4,7 +4,7 @@ import { createTestServices } from '../dev/testing/createTestServices';
 import { openMigratedDatabase } from '../src/database/openMigratedDatabase';
 import { USER_DATABASE_NAME, USER_MIGRATIONS } from '../src/database/userMigrations';
 import { prepareImport, saveImport } from '../src/gpx/services/importItems';
-import { createGpxText } from '../src/gpx/services/shareGpx';
+import { createGpxTexts } from '../src/gpx/services/shareGpx';
 import { createRoutesModule } from '../src/routes/createRoutesModule';
 import { createWaypointsModule } from '../src/waypoints/createWaypointsModule';
 import { getDataPath } from './checkEnvironment';
@@ -64,7 +64,7 @@ describe('importing Te Araroa', () => {
   });
 
   test('exports a file that imports back to the same routes', async () => {
-    const text = await createGpxText(trail.app, { routes: trail.routes });
+    const [text] = await createGpxTexts(trail.app, { routes: trail.routes });
 
     const { routes } = await importBytes(new TextEncoder().encode(text));
 

@@ -2,7 +2,9 @@ import simplify from 'simplify-js';
 
 import { METRES_PER_DEGREE } from './bbox';
 
-const INITIAL_TOLERANCE_M = 0.5;
+const MIN_TOLERANCE_M = 0.5;
+// A long line starts at a larger tolerance, which skips slow passes that would remove little.
+const POSITION_COUNT_PER_TOLERANCE_M = 8000;
 const COARSE_GROWTH_FACTOR = 2;
 const FINE_GROWTH_FACTOR = 1.1;
 
@@ -17,7 +19,7 @@ export function simplifyLine(line, maxVertexCount) {
     y: position[1] * METRES_PER_DEGREE,
     position,
   }));
-  let toleranceM = INITIAL_TOLERANCE_M;
+  let toleranceM = Math.max(MIN_TOLERANCE_M, line.length / POSITION_COUNT_PER_TOLERANCE_M);
   while (points.length > maxVertexCount) {
     points = simplify(points, toleranceM);
     // Small steps near the limit keep as many vertices as possible.

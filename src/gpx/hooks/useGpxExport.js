@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { useApp } from '../../app/useApp';
-import { MAX_FILE_BYTE_COUNT } from '../services/parseImportFile';
 import { shareGpx } from '../services/shareGpx';
 
-/** Returns `exportGpx(title, { routes, waypoints })`, which reports only problems, and its state. */
+/** Returns `exportGpx(title, { routes, waypoints })` and its state. Messages are toasts. */
 export function useGpxExport() {
   const app = useApp();
   const [isExporting, setIsExporting] = useState(false);
@@ -12,10 +11,8 @@ export function useGpxExport() {
   async function exportGpx(title, items) {
     setIsExporting(true);
     try {
-      const byteCount = await shareGpx(app, title, items);
-      if (byteCount > MAX_FILE_BYTE_COUNT) {
-        app.toast.show('That file is too big to import back. Export long tracks one at a time.');
-      }
+      const fileCount = await shareGpx(app, title, items);
+      if (fileCount > 1) app.toast.show(`Your backup is in ${fileCount} files. Keep them all.`);
     } catch (error) {
       app.toast.show(
         error.code === 'DISK_FULL'

@@ -1,6 +1,7 @@
 /**
  * A file that is refused as a whole.
- * `code` is 'tooLarge', 'archive', 'unsupported', 'malformed', 'empty' or 'tooManyItems'.
+ * `code` is 'tooLarge', 'archive', 'unsupported', 'malformed', 'empty', 'tooManyItems' or
+ * 'tooManyPoints'.
  */
 export class ImportError extends Error {
   constructor(code, message) {

@@ -1,7 +1,7 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { Parser } from 'htmlparser2';
 
-import { parseDegrees } from './createRecordParser';
+import { parseDegrees, splitKmlTuples } from './createRecordParser';
 import { EXTENSION_TAG } from './gpxExtension';
 
 const LINE_BREAK_TAGS = ['br', 'p', 'div', 'tr', 'li'];
@@ -43,10 +43,10 @@ function convertGpxWaypoint({ document }) {
   ];
 }
 
-function convertKmlPlacemark({ document, lines: trackLines }) {
-  // togeojson separates tuples at any whitespace, which Google Earth allows after a comma.
+function convertKmlPlacemark({ document, lines: streamedLines }) {
+  // togeojson separates tuples at any whitespace.
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
-    element.textContent = element.textContent.replace(/,\s+/g, ',');
+    element.textContent = splitKmlTuples(element.textContent).join(' ');
   }
   const { geometry, properties } = kml(document, { skipNullGeometry: false }).features[0];
   const geometries = geometry ? (geometry.geometries ?? [geometry]) : [];
@@ -56,7 +56,7 @@ function convertKmlPlacemark({ document, lines: trackLines }) {
   const name = getChildText(document.documentElement, 'name');
   const note = convertHtmlToText(properties.description ?? '');
   const rings = listCoordinates('Polygon').flat();
-  const lines = [...trackLines, ...listCoordinates('LineString'), ...rings];
+  const lines = [...streamedLines, ...rings];
   const route = { type: 'route', name, lines, isPolygon: rings.length > 0 };
   const waypoints = listCoordinates('Point').map((coordinates) => ({
     type: 'waypoint',

@@ -8,7 +8,7 @@ const RECORD_TAGS_BY_FORMAT = new Map([
   ['gpx', ['wpt', 'rte', 'trk']],
   ['kml', ['Placemark']],
 ]);
-const LINE_TAGS = ['rte', 'trkseg', 'Track'];
+const LINE_TAGS = ['rte', 'trkseg', 'Track', 'LineString'];
 // `rpt` is a point of the path that Garmin BaseCamp calculates between two route points.
 const GPX_POINT_TAGS = ['trkpt', 'rtept', 'rpt'];
 
@@ -21,7 +21,12 @@ export function parseDegrees(text) {
   return text?.trim() ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** Builds one record from parser events. Track and route points go into `lines`, not the DOM. */
+/** Splits KML coordinates at whitespace, except after a comma, where Google Earth allows it. */
+export function splitKmlTuples(text) {
+  return text.replace(/,\s+/g, ',').split(/\s+/);
+}
+
+/** Builds one record from parser events. The points of a line go into `lines`, not the DOM. */
 function createRecordBuilder() {
   const document = new DOMImplementation().createDocument(null, null);
   const lines = [];
@@ -35,6 +40,13 @@ function createRecordBuilder() {
   }
 
   const addPosition = (position) => lines[lines.length - 1].push(position);
+
+  const isInLineCoordinates = () =>
+    parentNode.tagName === 'coordinates' && parentNode.parentNode.tagName === 'LineString';
+
+  function addKmlTuples(tuples) {
+    tuples.filter(Boolean).forEach((tuple) => addPosition(tuple.split(',').map(parseFloat)));
+  }
 
   function openElement(tagName, attributes) {
     const isGpxPoint = GPX_POINT_TAGS.includes(tagName) && lines.length > 0;
@@ -59,12 +71,21 @@ function createRecordBuilder() {
       pendingText = '';
       return;
     }
+    if (isInLineCoordinates()) {
+      addKmlTuples([pendingText]);
+      pendingText = '';
+    }
     flushText();
     parentNode = parentNode.parentNode;
   }
 
   function appendText(text) {
     pendingText += text;
+    if (!isInLineCoordinates()) return;
+    const tuples = splitKmlTuples(pendingText);
+    // The last tuple may continue in the next chunk.
+    pendingText = tuples.pop();
+    addKmlTuples(tuples);
   }
 
   return {

@@ -11,7 +11,9 @@ function escapeXml(value) {
 
 function formatPosition(position) {
   const latitude = position[1].toFixed(POSITION_DECIMAL_COUNT);
-  return `lat="${latitude}" lon="${position[0].toFixed(POSITION_DECIMAL_COUNT)}"`;
+  // A tap east of the antimeridian gives a longitude over 180, which GPX does not allow.
+  const longitude = position[0] - 360 * Math.round(position[0] / 360);
+  return `lat="${latitude}" lon="${longitude.toFixed(POSITION_DECIMAL_COUNT)}"`;
 }
 
 function formatExtension(fields) {

@@ -7,7 +7,8 @@ import { createApp } from '../../app/createApp';
 import { normalizeName } from '../../format/userText';
 import { WAYPOINT_ICONS } from '../../waypoints/waypointIcons';
 import { prepareImport, saveImport } from './importItems';
-import { createGpxText, shareGpx } from './shareGpx';
+import { MAX_FILE_BYTE_COUNT, MAX_ITEM_COUNT, MAX_TRACK_POINT_COUNT } from './importLimits';
+import { createGpxTexts, shareGpx } from './shareGpx';
 
 const VERTICES = [
   [176.1, -39.8],
@@ -36,7 +37,7 @@ async function importText(app, text) {
   await saveImport(app, await prepareText(app, text));
 }
 
-const exportAll = (app) => createGpxText(app, listItems(app));
+const exportAll = async (app) => (await createGpxTexts(app, listItems(app)))[0];
 
 function createSegment(pointCount) {
   const points = Array.from(
@@ -114,6 +115,36 @@ describe('export and import', () => {
     expect(gpx(document).features).toMatchObject([
       { properties: { name: 'Tūī & <kea>' }, geometry: { coordinates: VERTICES } },
     ]);
+  });
+
+  test('imports a route that was drawn east of the antimeridian', async () => {
+    const app = await createTestApp();
+    await saveRoute(app, { vertices: VERTICES.map(([, latitude]) => [183.5, latitude]) });
+
+    const { routes } = await prepareText(await createTestApp(), await exportAll(app));
+
+    expect(routes[0].lines[0][0]).toEqual([-176.5, -39.8]);
+  });
+
+  test('shares a second file when the items exceed the import limit', async () => {
+    const app = await createTestApp();
+    const waypoints = Array(MAX_ITEM_COUNT + 1).fill({ ...DETAILS, coordinates: VERTICES[0] });
+
+    await shareGpx(app, 'Backup', { waypoints });
+
+    expect(app.services.device.records.sharedFiles.map(({ uri }) => decodeURI(uri))).toEqual([
+      expect.stringContaining('Backup 1 of 2.gpx'),
+      expect.stringContaining('Backup 2 of 2.gpx'),
+    ]);
+  });
+
+  test('keeps each file within the size limit for tracks of the maximum length', async () => {
+    const segment = Array(2).fill([-176.5, -43.9]);
+    const app = { routes: { loadLines: () => Array(MAX_TRACK_POINT_COUNT / 2).fill(segment) } };
+
+    const texts = await createGpxTexts(app, { routes: [{ name: 'Out' }, { name: 'Back' }] });
+
+    expect(texts.map((text) => text.length <= MAX_FILE_BYTE_COUNT)).toEqual([true, true]);
   });
 
   test('shares a file whose name has no path characters', async () => {

@@ -25,6 +25,10 @@ const FAILURES = {
     title: 'That file has too many items',
     message: 'Files can hold up to 10,000 routes and places. Split it and try again.',
   },
+  tooManyPoints: {
+    title: 'That track is too long',
+    message: 'A track can have up to 400,000 points. Split it in the other app and try again.',
+  },
 };
 
 const UNREADABLE_FAILURE = {

@@ -5,6 +5,8 @@ import { MAX_NAME_LENGTH } from '../../format/validateName';
 import { roundPosition } from '../../geo/positions';
 import { isRing, MIN_VERTEX_COUNT } from '../../routes/services/routeGeometry';
 import { findIconIdBySymbol, WAYPOINT_ICONS } from '../../waypoints/waypointIcons';
+import { ImportError } from './ImportError';
+import { MAX_TRACK_POINT_COUNT } from './importLimits';
 
 const timestampSchema = z.iso.datetime().nullable().catch(null);
 
@@ -40,6 +42,11 @@ function countPositions(lines) {
 
 /** Returns `{ route, skippedPointCount }` for a route item; `route` is `null` if no line is left. */
 export function normalizeRouteItem(item, defaultName) {
+  const pointCount = countPositions(item.lines);
+  if (pointCount > MAX_TRACK_POINT_COUNT) {
+    const message = `A track has ${pointCount} points; expected at most ${MAX_TRACK_POINT_COUNT}.`;
+    throw new ImportError('tooManyPoints', message);
+  }
   const lines = item.lines
     .map((line) => line.filter(isValidPosition).map(roundPosition))
     .filter((line) => line.length >= MIN_VERTEX_COUNT);
@@ -56,7 +63,7 @@ export function normalizeRouteItem(item, defaultName) {
       createdAt,
       updatedAt,
     },
-    skippedPointCount: countPositions(item.lines) - countPositions(lines),
+    skippedPointCount: pointCount - countPositions(lines),
   };
 }
 

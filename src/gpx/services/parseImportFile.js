@@ -1,18 +1,15 @@
-import '@kayahr/text-encoding/encodings/utf-8';
 import '@kayahr/text-encoding/encodings/utf-16be';
 import '@kayahr/text-encoding/encodings/utf-16le';
 import '@kayahr/text-encoding/encodings/windows-1252';
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { TextDecoder as LegacyTextDecoder } from '@kayahr/text-encoding/no-encodings';
 
 import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 import { normalizeName } from '../../format/userText';
 import { convertRecord } from './convertRecord';
 import { createRecordParser } from './createRecordParser';
 import { ImportError } from './ImportError';
+import { MAX_FILE_BYTE_COUNT, MAX_ITEM_COUNT } from './importLimits';
 import { normalizeRouteItem, normalizeWaypointItem } from './normalizeItem';
-
-export const MAX_FILE_BYTE_COUNT = 25e6;
-export const MAX_ITEM_COUNT = 10000;
 
 const CHUNK_BYTE_COUNT = 32768;
 const DECLARATION_BYTE_COUNT = 100;
@@ -36,7 +33,8 @@ async function streamRecords(bytes, { onRecord, onProgress, signal }) {
   const header = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTE_COUNT));
   if (header.startsWith(ZIP_SIGNATURE)) throw new ImportError('archive', 'The file is a zip.');
   const encoding = STATED_ENCODINGS.find(({ pattern }) => pattern.test(header));
-  const decoder = new TextDecoder(encoding?.label ?? 'utf-8');
+  // The global decoder reads only UTF-8, but is over 20 times faster on Hermes.
+  const decoder = encoding ? new LegacyTextDecoder(encoding.label) : new TextDecoder();
   const parser = createRecordParser(onRecord);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { MAX_FILE_BYTE_COUNT, MAX_ITEM_COUNT, parseImportFile } from './parseImportFile';
+import { MAX_FILE_BYTE_COUNT, MAX_ITEM_COUNT, MAX_TRACK_POINT_COUNT } from './importLimits';
+import { parseImportFile } from './parseImportFile';
 
 const FIRST_POINT = '<trkpt lat="-39.8" lon="176.1"/>';
 const SECOND_POINT = '<trkpt lat="-39.9" lon="176.2"/>';
@@ -113,6 +114,13 @@ describe('encodings and spellings', () => {
     expect(routes[0].lines).toEqual([LINE]);
   });
 
+  test('reads KML tuples that span two chunks', async () => {
+    const coordinates = `<coordinates>${'176.1, -39.8,0\n176.2,-39.9 '.repeat(5000)}</coordinates>`;
+    const { routes } = await parseContent(createKml(`<LineString>${coordinates}</LineString>`));
+
+    expect(routes[0].lines).toEqual([Array(5000).fill(LINE).flat()]);
+  });
+
   test('decodes characters that span two chunks', async () => {
     const note = 'ō'.repeat(1999);
     const waypoint = `<wpt lat="-39" lon="176"><desc>${note}</desc></wpt>`;
@@ -175,6 +183,13 @@ describe('refused files', () => {
     ['tooManyItems', 'too many waypoints', `<gpx>${waypoint.repeat(MAX_ITEM_COUNT + 1)}</gpx>`],
   ])('rejects with code %s for %s', async (code, _, content) => {
     await expect(parseContent(content)).rejects.toMatchObject({ code });
+  });
+
+  test('rejects a track whose export would be too big to import', async () => {
+    const coordinates = `<coordinates>${'1,2 '.repeat(MAX_TRACK_POINT_COUNT + 1)}</coordinates>`;
+    const text = createKml(`<LineString>${coordinates}</LineString>`);
+
+    await expect(parseContent(text)).rejects.toMatchObject({ code: 'tooManyPoints' });
   });
 
   test('rejects a file over 25 MB without reading it', async () => {
