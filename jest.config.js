@@ -52,7 +52,7 @@ module.exports = {
       displayName: 'node',
       testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
       transform: {
-        '\\.m?js$': 'babel-jest',
+        '\\.(m?js|ts)$': 'babel-jest',
         '\\.(png|jpg|ttf|pbf|md)$': 'jest-expo/src/preset/assetFileTransformer.js',
       },
     },
