@@ -3,26 +3,31 @@ import { convertFromTopo50 } from './topo50';
 
 const MAX_DEGREES_TEXT_LENGTH = 80;
 
-const GEO_LINK_PATTERN = /GEO:(?:0,0\?Q=)?(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)/g;
+// Android puts a marker's position in the `q` parameter, which takes precedence over the path.
+const GEO_LINK_PATTERN = /GEO:(?:[-\d.,]+\?Q=)?(-?\d+(?:\.\d+)?), ?(-?\d+(?:\.\d+)?)/g;
 const LABEL_PATTERN =
-  /\b(LATITUDE, LONGITUDE|LATITUDE|LONGITUDE|LAT|LONG?|LNG|NZTM(2000)?|TOPO50|WGS84|GR)(?![A-Z])[:=]?/g;
-const TOPO50_PATTERN = /^([A-Z]{2} ?\d{2})?[ ,:]*(\d{3})[ ,-]*(\d{3})$/;
+  /\b(LATITUDE, LONGITUDE|LATITUDE|LONGITUDE|LAT|LONG?|LNG|NZTM(2000)?|(NZ)?TOPO ?50|WGS84|GR)(?![A-Z])[:=]?/g;
+const TOPO50_PATTERN = /^(?:-?([A-Z]{2} ?\d{2})[ ,:/-]*)?(\d{3})[ ,-]*(\d{3})$/;
 const NZTM_NUMBER_PATTERN = /\d[, ]?\d{3}[, ]?\d{3}(?:\.\d+)?/g;
 const NZTM_REMAINDER_PATTERN = /^(EASTING|NORTHING|[ENMXY ,;:=/])*$/;
 const ANGLE_PATTERN =
   /^([NSEW]?) ?([+-]?)([\d.]+)(?:(?: ?[°:] ?| )([\d.]+)(?:(?: ?[':] ?| )([\d.]+)(?: ?")?|(?: ?')?)|(?: ?°)?) ?([NSEW]?)$/;
+const UNSIGNED_INTEGERS_PATTERN = /^[\d ,;/]+$/;
 const AXIS_BY_HEMISPHERE = { N: 'latitude', S: 'latitude', E: 'longitude', W: 'longitude' };
 
 function normalizeText(text) {
   return text
     .toUpperCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/\b(NORTH|SOUTH|EAST|WEST)\b/g, (word) => word[0])
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(LABEL_PATTERN, ' ')
     .replace(/[\s()[\]{}]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/[.,;]$/, '');
 }
 
 function createPosition(longitude, latitude) {
@@ -48,13 +53,22 @@ function parseTopo50([, sheet, eastingFigures, northingFigures]) {
   return position && convertFromNztm(position);
 }
 
-function parseNztm(text) {
+/**
+ * Returns whether a pair could be NZMG, the grid of the NZMS 260 maps. Read as NZTM2000, its values
+ * for Fiordland and Southland fall in the sea east of the North Island.
+ */
+function isPossiblyNzmg({ easting, northing }) {
+  return easting > 2100000 || (easting > 2000000 && northing < 5620000);
+}
+
+function parseNztm(text, { hasNztmLabel }) {
   const numberTexts = text.match(NZTM_NUMBER_PATTERN) ?? [];
   const remainder = text.replace(NZTM_NUMBER_PATTERN, '');
   if (numberTexts.length !== 2 || !NZTM_REMAINDER_PATTERN.test(remainder)) return null;
   // Every northing in New Zealand exceeds every easting, so the order carries no information.
   const values = numberTexts.map((numberText) => Number(numberText.replace(/[, ]/g, '')));
-  return convertFromNztm({ easting: Math.min(...values), northing: Math.max(...values) });
+  const position = { easting: Math.min(...values), northing: Math.max(...values) };
+  return isPossiblyNzmg(position) && !hasNztmLabel ? null : convertFromNztm(position);
 }
 
 /** Adds degrees, minutes and seconds. Returns `NaN` unless only the last has a fraction. */
@@ -64,7 +78,10 @@ function sumSexagesimal(partTexts) {
   return isValid ? parts.reduce((total, part, index) => total + part / 60 ** index, 0) : NaN;
 }
 
-/** Returns `{ degrees, axis }`, where `axis` is undefined when the angle could be on either. */
+/**
+ * Returns `{ degrees, axis, partCount, hasSymbols }`, where `axis` is undefined when the angle could
+ * be on either.
+ */
 function parseAngle(text) {
   const match = ANGLE_PATTERN.exec(text.trim());
   if (!match) return null;
@@ -77,11 +94,20 @@ function parseAngle(text) {
   return {
     degrees: /[-SW]/.test(sign + hemisphere) ? -magnitude : magnitude,
     axis: AXIS_BY_HEMISPHERE[hemisphere] ?? (magnitude > 90 ? 'longitude' : undefined),
+    partCount: [degreesText, minutesText, secondsText].filter(Boolean).length,
+    hasSymbols: /['"]/.test(text),
   };
+}
+
+/** Detects an extra number without a symbol, which could be an altitude or an accuracy. */
+function hasAmbiguousPart(first, second) {
+  const longerAngle = first.partCount > second.partCount ? first : second;
+  return first.partCount !== second.partCount && !longerAngle.hasSymbols;
 }
 
 function combineAngles(first, second) {
   if (!first || !second || first.axis === second.axis) return null;
+  if (hasAmbiguousPart(first, second)) return null;
   const isLongitudeFirst = first.axis === 'longitude' || second.axis === 'latitude';
   const [longitude, latitude] = isLongitudeFirst ? [first, second] : [second, first];
   return createPosition(longitude.degrees, latitude.degrees);
@@ -89,7 +115,7 @@ function combineAngles(first, second) {
 
 /** Tries every split of `text` into two angles, and accepts it only when one reading results. */
 function parseDegrees(text) {
-  if (text.length > MAX_DEGREES_TEXT_LENGTH) return null;
+  if (text.length > MAX_DEGREES_TEXT_LENGTH || UNSIGNED_INTEGERS_PATTERN.test(text)) return null;
   const positionsByText = new Map();
   for (let index = 1; index < text.length; index += 1) {
     const isInsideNumber = /[\d.][\d.-]/.test(text.slice(index - 1, index + 1));
@@ -111,17 +137,24 @@ export function parseCoordinates(text) {
   const normalizedText = normalizeText(text);
   const topo50Match = TOPO50_PATTERN.exec(normalizedText);
   if (topo50Match) return parseTopo50(topo50Match);
-  return parseGeoLink(text) ?? parseNztm(normalizedText) ?? parseDegrees(normalizedText);
+  const hasNztmLabel = /NZTM/i.test(text);
+  return (
+    parseGeoLink(text) ??
+    parseNztm(normalizedText, { hasNztmLabel }) ??
+    parseDegrees(normalizedText)
+  );
 }
 
 /**
  * Classifies text that `parseCoordinates` rejects: `missingSheet` or `offSheet` for a Topo50
- * reference, `unreadable` for other text that consists of numbers, and otherwise `null`.
+ * reference, `unreadable` for other numbers, with or without a sheet, and otherwise `null`.
  */
 export function diagnoseCoordinates(text) {
   const normalizedText = normalizeText(text);
   const topo50Match = TOPO50_PATTERN.exec(normalizedText);
   if (topo50Match) return topo50Match[1] ? 'offSheet' : 'missingSheet';
-  const hasOnlyCoordinateCharacters = /^[\dNSEW °'",.;:/+-]+$/.test(normalizedText);
+  const hasOnlyCoordinateCharacters = /^([A-Z]{1,2}\d{2} )?[\dNSEW °'",.;:/+-]+$/.test(
+    normalizedText,
+  );
   return hasOnlyCoordinateCharacters && /\d/.test(normalizedText) ? 'unreadable' : null;
 }

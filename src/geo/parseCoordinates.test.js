@@ -21,6 +21,9 @@ test.each([
   ['hemisphere suffixes', '39.8955° S, 176.0416° E'],
   ['hemisphere prefixes', 's39.8955 e176.0416'],
   ['hemispheres and no separator', '39.8955S176.0416E'],
+  ['hemisphere words', '39.8955° South, 176.0416° East'],
+  ['a closing full stop', '-39.8955, 176.0416.'],
+  ['invisible direction marks', '\u200E-39.8955, \u200E176.0416'],
   ['labels', 'Lat: -39.8955 Long: 176.0416'],
   ['minutes', "S 39° 53.730' E 176° 02.496'"],
   ['minutes without symbols', '-39 53.730 176 02.496'],
@@ -33,17 +36,26 @@ test.each([
   ['NZTM with grouped digits', '1,860,047 mE 5,579,412 mN'],
   ['NZTM with a label', 'NZTM2000: 1860047.2E 5579412.4N'],
   ['a geo: link', 'geo:-39.8955,176.0416?z=14'],
+  ['a geo: link with a marker', 'geo:-40,176?q=-39.8955,176.0416(Hut)'],
   ['an Android geo: link', 'geo:0,0?q=-39.8955,176.0416(Hut)'],
 ])('reads %s', (description, text) => {
   expect(measureDistanceM(parseCoordinates(text), POSITION)).toBeLessThan(2);
 });
 
-test.each(['BL36 600 794', 'bl36600794', 'BL 36 GR 600794', 'Topo50: BL36 600 794'])(
-  'reads the Topo50 reference %s',
-  (text) => {
-    expect(measureDistanceM(parseCoordinates(text), POSITION)).toBeLessThan(71);
-  },
-);
+test.each([
+  'BL36 600 794',
+  'bl36600794',
+  'NZTopo50-BL36 600794',
+  'BL36/600794',
+  'BL 36 GR 600794',
+  'Topo50: BL36 600 794',
+])('reads the Topo50 reference %s', (text) => {
+  expect(measureDistanceM(parseCoordinates(text), POSITION)).toBeLessThan(71);
+});
+
+test('reads a pair in the NZMG range when it is labelled NZTM', () => {
+  expect(parseCoordinates('NZTM: E 2050000 N 5480000')).not.toBeNull();
+});
 
 test('reads a western longitude on the Chatham Islands', () => {
   expect(parseCoordinates('43.95 S 176.55 W')).toEqual([-176.55, -43.95]);
@@ -62,6 +74,9 @@ test.each([
   ['decimal commas', '-41,28 174,45'],
   ['numbers with several possible splits', '176 39 2 29'],
   ['NZMG coordinates', '2770000 6141000'],
+  ['NZMG coordinates that are also in the NZTM range', '2050000 5480000'],
+  ['a third number that could be an accuracy', '-39.8955, 176 (12)'],
+  ['unsigned integers', '12 120'],
   ['a Topo50 reference without its sheet', '123 045'],
   ['a geo: link without a position', 'geo:0,0?q=Whio+Hut'],
 ])('returns null for %s', (description, text) => {
@@ -73,6 +88,7 @@ test.each([
   ['GR 600794', 'missingSheet'],
   ['BL36 900 794', 'offSheet'],
   ['-39.8955', 'unreadable'],
+  ['U22 700 410', 'unreadable'],
   ['new', null],
 ])('diagnoses %s as %s', (text, expectedProblem) => {
   expect(diagnoseCoordinates(text)).toBe(expectedProblem);

@@ -21,7 +21,8 @@ const COORDINATE_NOTICES = {
   unreadable: {
     tone: 'neutral',
     title: 'Not a complete position yet.',
-    message: 'Give both values, in one of the forms below.',
+    message:
+      'Give both values, in one of the forms below. References from old NZMS 260 maps don’t work.',
   },
 };
 
