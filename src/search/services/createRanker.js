@@ -2,6 +2,9 @@ import { createSearchKey } from './createSearchKey';
 
 const MATCH_RANK = { exact: 0, wholeWords: 1, nameStart: 2, wordStarts: 3 };
 
+// "Mt Ruapehu" also finds "Ruapehu", and "the Routeburn" finds "Routeburn Track".
+const OPTIONAL_WORDS = ['mount', 'the'];
+
 // Exceeds every squared distance in degrees, so that nearness only orders equal matches.
 const MATCH_RANK_WEIGHT = 1e6;
 
@@ -18,8 +21,8 @@ const unwrapLongitude = (longitude) => (longitude < 0 ? longitude + 360 : longit
 export function createRanker(text, origin) {
   const key = createSearchKey(text);
   const words = key.split(' ').filter(Boolean);
-  // "Mt Ruapehu" also finds "Ruapehu".
-  const requiredWords = words.length > 1 ? words.filter((word) => word !== 'mount') : words;
+  const significantWords = words.filter((word) => !OPTIONAL_WORDS.includes(word));
+  const requiredWords = significantWords.length > 0 ? significantWords : words;
   const wordStarts = requiredWords
     .map((word) => ` ${word}`)
     .sort((first, second) => second.length - first.length);

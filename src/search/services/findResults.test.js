@@ -20,6 +20,7 @@ test.each([
   ['mt cook', 'Aoraki/Mount Cook'],
   ['mount holdsworth', 'Mt. Holdsworth'],
   ['mt ruapehu', 'Ruapehu'],
+  ['the routeburn', 'Routeburn Track'],
   ['saint arnaud', 'St Arnaud'],
   ['hut whio', 'Whio Forks Hut'],
 ])('"%s" finds %s', (text, title) => {
