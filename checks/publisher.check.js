@@ -113,6 +113,14 @@ test.each([
   expect(result.title).toBe(expectedTitle);
 });
 
+test('gives a locality by a town’s current name', () => {
+  const { localities } = readStoreJson(manifest.searchIndex.url);
+
+  expect(localities.filter((name) => /^near (Pembroke|Wānaka)$/.test(name))).toEqual([
+    'near Wānaka',
+  ]);
+});
+
 test('reads no gazetteer name as coordinates', () => {
   const names = readDataJson('names/gazetteer.json.gz').map(({ name }) => name);
 
