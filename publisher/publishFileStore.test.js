@@ -82,12 +82,29 @@ test('leaves the previous output intact when a later step fails', async () => {
   expect([workspace.listOutputFiles(), workspace.readOutput('manifest.json')]).toEqual(before);
 });
 
+test('refuses an output directory with a manifest.json of another format', async () => {
+  await publishHut(6);
+  workspace.writeInput('store/manifest.json', { name: 'Website' });
+
+  await expect(publishHut(8)).rejects.toThrow(/manifest\.json: expected a file store manifest/);
+});
+
 test.each([
   ['an unknown key', { layers: [{ ...LAYER, sorces: [] }] }, /field layers\.0: .*sorces/],
   [
     'a coarse source without coverage',
     { layers: [{ id: 'tracks', sources: [{ file: 'a.gpx', generalisedOnly: true }] }] },
     /field layers\.0: expected "coverage"/,
+  ],
+  [
+    'a misspelt property',
+    { layers: [{ id: 'huts', sources: [{ file: 'a.csv', fields: { isclosed: 'Closed' } }] }] },
+    /field layers\.0\.sources\.0\.fields\.isclosed: expected .*isClosed/,
+  ],
+  [
+    'a region in the northern hemisphere',
+    { regions: [{ id: 'a', name: 'A', bbox: [175, 39, 176, 40], minZoom: 8, maxZoom: 14 }] },
+    /field regions\.0\.bbox: expected a bbox in New Zealand/,
   ],
   ['a duplicate id', { news: [ALERT, ALERT] }, /field news\.1\.id: duplicate id "a"/],
   [

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { LAYER_IDS, webUrlSchema } from '../features/propertySchemas';
+import { intersectsBbox } from '../../src/geo/bbox';
+import { TERRITORY_BBOXES } from '../../src/geo/territory';
+import { getLayerDefinition } from '../../src/layers/layerDefinitions';
+import { LAYER_IDS, PROPERTY_SCHEMAS, webUrlSchema } from '../features/propertySchemas';
 import { formatIssues, PublishError } from '../PublishError';
 
 const NEWS_KINDS = ['release', 'layer', 'basemap', 'offlineData', 'warning', 'alert', 'survey'];
@@ -16,6 +19,10 @@ const bboxSchema = z
   .refine(
     ([minLon, minLat, maxLon, maxLat]) => minLon < maxLon && minLat < maxLat,
     'expected [minLon, minLat, maxLon, maxLat] with each minimum below its maximum',
+  )
+  .refine(
+    (bbox) => TERRITORY_BBOXES.some((territoryBbox) => intersectsBbox(territoryBbox, bbox)),
+    'expected a bbox in New Zealand, where latitudes are negative',
   );
 
 const patternSchema = z.string().transform((source, context) => {
@@ -94,6 +101,24 @@ const sourceSchema = z.strictObject({
   generalisedOnly: z.boolean().default(false),
 });
 
+/** Rejects a mapped property that the app never reads: a misspelt `isClosed` would hide a closure. */
+function checkPropertyNames({ id, fieldLabels, sources }, context) {
+  const knownNames = new Set([
+    ...Object.values(PROPERTY_SCHEMAS[id]).flatMap((schema) => Object.keys(schema.shape)),
+    ...Object.keys({ ...getLayerDefinition(id).fieldLabels, ...fieldLabels }),
+    'photoCredits',
+  ]);
+  sources.forEach(({ fields = {} }, sourceIndex) => {
+    for (const name of Object.keys(fields).filter((key) => !knownNames.has(key))) {
+      context.addIssue({
+        code: 'custom',
+        path: ['sources', sourceIndex, 'fields', name],
+        message: `expected a key of "fieldLabels" or one of ${[...knownNames].join(', ')}`,
+      });
+    }
+  });
+}
+
 const layerSchema = z
   .strictObject({
     id: z.enum(LAYER_IDS),
@@ -112,7 +137,8 @@ const layerSchema = z
     // Otherwise the app reports "no mapped public access" on land that it tints when zoomed out.
     ({ coverage, sources }) => coverage || !sources.some((source) => source.generalisedOnly),
     'expected "coverage" for a layer with a generalisedOnly source',
-  );
+  )
+  .superRefine(checkPropertyNames);
 
 const regionSchema = z
   .strictObject({
@@ -132,7 +158,10 @@ const newsItemSchema = z
     title: textSchema,
     body: textSchema,
     url: webUrlSchema.optional(),
-    publishedAt: z.iso.datetime({ offset: true }),
+    publishedAt: z.iso.datetime({
+      offset: true,
+      error: 'expected a time such as 2027-01-10T09:00:00+13:00',
+    }),
   })
   .refine(({ kind, url }) => kind !== 'survey' || url, 'expected "url" for kind "survey"');
 

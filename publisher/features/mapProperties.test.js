@@ -3,7 +3,10 @@ import { mapProperties } from './mapProperties';
 
 function mapRow(row, sourceOptions) {
   const sources = [{ file: 'huts.csv', ...sourceOptions }];
-  const { layers } = parseConfig({ layers: [{ id: 'huts', sources }] }, 'config');
+  const { layers } = parseConfig(
+    { layers: [{ id: 'huts', fieldLabels: { result: 'Result' }, sources }] },
+    'config',
+  );
   return mapProperties(row, layers[0].sources[0]);
 }
 

@@ -2,13 +2,19 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { readJsonFile } from '../config/readJsonFile';
+import { PublishError } from '../PublishError';
 
 const HASHED_NAME_PATTERN = /^[0-9a-f]{16}\.(geo)?json$/;
 
 /** Returns the manifest in `outputDirectory`, or one without layers when there is none. */
 export function readPreviousManifest(outputDirectory) {
   const filePath = path.join(outputDirectory, 'manifest.json');
-  return fs.existsSync(filePath) ? readJsonFile(filePath) : { layers: [] };
+  if (!fs.existsSync(filePath)) return { layers: [] };
+  const manifest = readJsonFile(filePath);
+  if (!Array.isArray(manifest?.layers)) {
+    throw new PublishError(`${filePath}: expected a file store manifest, found no "layers" array`);
+  }
+  return manifest;
 }
 
 function writeFileAtomically(filePath, content) {
