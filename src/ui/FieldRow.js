@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
-import { STACKED_FONT_SCALE } from './theme';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A label and its value under a divider. It renders nothing for an empty value. */
 export default function FieldRow({ label, value, isTabular }) {
   const colors = useColors();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   if (value === null || value === undefined || value === '') return null;
   return (
     <View

@@ -77,8 +77,6 @@ export const RADII = { button: 12, card: 16, sheet: 20, pill: 999 };
 export const SCREEN_MARGIN = 16;
 export const SHEET_MARGIN = 20;
 export const TOUCH_TARGET = 48;
-/** From this font scale on, text that shares a row is stacked instead. */
-export const STACKED_FONT_SCALE = 1.4;
 export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(13, 15, 20, 0.22)' };
 
 /** Returns `{ foreground, background }` for neutral, accent, success, warning or danger. */

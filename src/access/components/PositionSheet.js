@@ -41,7 +41,7 @@ export default function PositionSheet() {
     <Sheet
       title={isStale ? 'Your last known position' : 'Your position'}
       subtitle={fixText}
-      restingFraction={0.72}
+      restingFraction={0.78}
     >
       <StatusPanel description={addLandName(description, accessStatus)}>
         {checkedFix && (

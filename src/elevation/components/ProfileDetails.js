@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../app/useApp';
 import { formatLength, formatNumber } from '../../format/formatQuantity';
 import Text from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import ElevationChart from './ElevationChart';
 
 const FIGURE_LABELS = {
@@ -16,6 +17,7 @@ const FIGURE_LABELS = {
 /** The totals and chart of a loaded profile. The chart's cursor also moves a dot on the map. */
 export default function ProfileDetails({ profile }) {
   const { elevation } = useApp();
+  const isLargeText = useIsLargeText();
   const [cursorSample, setCursorSample] = useState(null);
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export default function ProfileDetails({ profile }) {
     <>
       <View style={styles.figures}>
         {Object.entries(FIGURE_LABELS).map(([key, label]) => (
-          <View key={key} accessible style={styles.figure}>
+          <View key={key} accessible style={[styles.figure, isLargeText && styles.halfWidth]}>
             <Text weight="semibold" isTabular>{`${formatNumber(profile[key])} m`}</Text>
             <Text variant="secondary">{label}</Text>
           </View>
@@ -50,4 +52,5 @@ export default function ProfileDetails({ profile }) {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1 },
+  halfWidth: { minWidth: '48%' },
 });

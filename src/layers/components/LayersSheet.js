@@ -8,7 +8,7 @@ import LayerSection from './LayerSection';
 
 export default function LayersSheet() {
   return (
-    <Sheet title="Layers" restingFraction={0.68} contentStyle={styles.content}>
+    <Sheet title="Layers" restingFraction={0.72} contentStyle={styles.content}>
       {useListedLayers().map((layer) => (
         <LayerSection key={layer.id} layer={layer} />
       ))}

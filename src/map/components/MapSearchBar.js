@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from '../../ui/Icon';
 import IconButton from '../../ui/IconButton';
@@ -8,10 +8,14 @@ import { FLOATING_SHADOW, RADII, SCREEN_MARGIN, TOUCH_TARGET } from '../../ui/th
 import Touchable from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 375;
+
 /** The field that opens Search, with a button for the user's routes and saved places. */
 export default function MapSearchBar() {
   const colors = useColors();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_LONG_PLACEHOLDER;
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface }]}>
       <Touchable label="Search" onPress={() => navigation.navigate('Search')} style={styles.field}>
@@ -22,7 +26,7 @@ export default function MapSearchBar() {
           maxFontSizeMultiplier={1.3}
           style={styles.placeholder}
         >
-          Search huts, tracks, coordinates
+          {isWide ? 'Search huts, tracks, coordinates' : 'Search the map'}
         </Text>
       </Touchable>
       <IconButton

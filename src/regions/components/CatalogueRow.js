@@ -6,6 +6,7 @@ import { formatByteCount } from '../../format/formatQuantity';
 import { containsBbox } from '../../geo/bbox';
 import Card from '../../ui/Card';
 import ListRow from '../../ui/ListRow';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useRegionEstimate } from '../hooks/useRegionEstimate';
 import { MAX_REGION_ZOOM } from '../services/regionSchema';
 import { isUsable } from '../services/regionStates';
@@ -21,13 +22,14 @@ function CatalogueRow({ entry, basemapId, onPress }) {
   const isDownloaded = useStore(useApp().regions.store, ({ regions }) =>
     regions.some((region) => isUsable(region) && containsBbox(region.bbox, entry.bbox)),
   );
+  const isLargeText = useIsLargeText();
   const sizeText = isDownloaded ? 'On this phone' : `About ${formatByteCount(byteCount)}`;
   return (
     <Card isList>
       <ListRow
         title={entry.name}
         subtitle={[sizeText, entry.description].filter(Boolean).join('\n')}
-        leading={<LocatorMap bbox={entry.bbox} />}
+        leading={!isLargeText && <LocatorMap bbox={entry.bbox} />}
         onPress={() => onPress(entry)}
       />
     </Card>

@@ -13,6 +13,7 @@ import IconButton from '../../ui/IconButton';
 import ProgressBar from '../../ui/ProgressBar';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { describeRegion } from '../services/describeRegion';
 import { estimateUpdateByteCount } from '../services/estimateRegion';
 import { isPending, isStale } from '../services/regionStates';
@@ -63,6 +64,7 @@ function RetryActions({ region, onRetry }) {
 function RegionCard({ region, actions, onOpenMenu, onCancel }) {
   const { regions, layers } = useApp();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const progress = useStore(regions.progressStore, (state) => state[region.id] ?? 0);
   const isRateLimited = useStore(
     regions.queueStore,
@@ -85,7 +87,7 @@ function RegionCard({ region, actions, onOpenMenu, onCancel }) {
           onPress={() => actions.showOnMap(region)}
           style={styles.summary}
         >
-          <RegionThumbnail region={region} />
+          {!isLargeText && <RegionThumbnail region={region} />}
           <View style={styles.fill}>
             <Text weight="semibold">{region.name}</Text>
             <Text variant="secondary">{detail}</Text>

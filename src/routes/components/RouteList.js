@@ -9,6 +9,7 @@ import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import { SCREEN_CONTENT_STYLE } from '../../ui/Screen';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useRouteActions } from '../hooks/useRouteActions';
 import { describeRoute } from '../services/describeRoute';
 import RouteDialogs from './RouteDialogs';
@@ -19,12 +20,13 @@ const MIN_WIDTH_FOR_VISIBILITY_BUTTON = 340;
 
 function RouteRow({ route, actions }) {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <ListRow
         title={route.name}
         subtitle={`${route.visible ? '' : 'Hidden · '}${describeRoute(route)}`}
-        leading={<RouteThumbnail route={route} />}
+        leading={!isLargeText && <RouteThumbnail route={route} />}
         onPress={() => actions.showRoute(route)}
         style={styles.row}
         trailing={

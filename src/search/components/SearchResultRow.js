@@ -1,17 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDistance } from '../../format/formatQuantity';
 import { measureDistanceM } from '../../geo/measure';
 import MarkerBadge from '../../markers/MarkerBadge';
 import IconTile from '../../ui/IconTile';
 import Text from '../../ui/Text';
-import { STACKED_FONT_SCALE } from '../../ui/theme';
 import Touchable from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { describeResult } from '../services/describeResult';
 
 export default function SearchResultRow({ result, origin, onPress }) {
   const { title, subtitle, markerId, icon, color, tone } = describeResult(result);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const distance = formatDistance(measureDistanceM(origin, result.coordinates));
   return (
     <Touchable
