@@ -51,6 +51,10 @@ test('location problems', async ({ page, phone, captureScreen }) => {
 
   await phone.configureLocation({ isApproximate: false });
   await pressButton(page, 'Locate');
+  await phone.setPosition(coordinates, { accuracyM: 800 });
+  await expect(page.getByText('Position too rough to check access')).toBeVisible();
+  await captureScreen('location-too-rough');
+
   await phone.setPosition(null);
   await page.evaluate((position) => {
     const { location } = window.preview;
@@ -84,4 +88,6 @@ test('pin, pop-up and legend', async ({ page, phone, captureScreen }) => {
   await captureScreen('access-legend');
   await pressButton(page, 'What each type means');
   await captureScreen('access-legend-explained');
+  await pressButton(page, /^Close$/);
+  await captureScreen('access-chip-filtered');
 });

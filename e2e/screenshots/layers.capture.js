@@ -1,14 +1,21 @@
 import { INITIAL_CAMERA, LANDMARKS } from '../../dev/sampleDistrict/landmarks';
 import { expect, test } from '../support/fixtures';
+import { scrollSheetToEnd } from '../support/popUps';
 
 test('Layers panel', async ({ page, phone, captureScreen }) => {
   await phone.open();
   await page.getByRole('button', { name: 'Layers', exact: true }).click();
   await captureScreen('layers-panel');
-  await page.getByRole('switch', { name: 'Tracks and trails' }).scrollIntoViewIfNeeded();
-  await captureScreen('layers-panel-middle');
-  await page.getByRole('link', { name: 'How layers work' }).scrollIntoViewIfNeeded();
+  await scrollSheetToEnd(page);
   await captureScreen('layers-panel-end');
+  for (const name of ['Hunting', 'Huts', 'Tracks', 'River', 'Recreation']) {
+    const row = page
+      .getByTestId('sheet-content')
+      .getByRole('button', { name: new RegExp(`^${name}`) });
+    await row.click();
+    await captureScreen(`layers-legend-${name.toLowerCase()}`);
+    await row.click();
+  }
 });
 
 test('layer notices', async ({ page, phone, captureScreen }) => {

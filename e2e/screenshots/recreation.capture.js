@@ -22,15 +22,12 @@ test('pop-ups of hunting and fishing', async ({ page, phone, captureScreen }) =>
   }
 });
 
-test('list, filter and legends', async ({ page, phone, captureScreen }) => {
+test('list and filter', async ({ page, phone, captureScreen }) => {
   await phone.open({ camera: { center: LANDMARKS.huntFishPoint.coordinates, zoom: 9.5 } });
   await phone.map.waitForIdle();
   await captureScreen('hunt-fish-clusters');
   await page.getByRole('button', { name: 'Layers', exact: true }).click();
   await scrollSheetToEnd(page);
-  await captureScreen('recreation-legends');
-  await page.getByRole('button', { name: 'List access points' }).scrollIntoViewIfNeeded();
-  await captureScreen('hunt-fish-legend');
   await page.getByRole('button', { name: 'List access points' }).click();
   await captureScreen('hunt-fish-list');
   await page.getByRole('checkbox', { name: 'Nearest' }).click();

@@ -1,3 +1,4 @@
+import { getTilesetDirectory } from '../../src/basemaps/tilesets';
 import {
   openRegionArea,
   openRegionsTab,
@@ -35,6 +36,29 @@ test('adding a region before any connection', async ({ page, phone, captureScree
   await openRegionsTab(page);
   await pressButton(page, 'Add region');
   await captureScreen('regions-add-offline');
+});
+
+test('the catalogue before the first manifest', async ({ page, phone, servers, captureScreen }) => {
+  servers.fileStore.setFault({ type: 'hang' });
+  await phone.open({ shouldWaitForMap: false });
+  await openRegionsTab(page);
+  await pressButton(page, 'Add region');
+  await captureScreen('regions-add-loading');
+  await page.getByText('The list couldn’t be loaded.').waitFor({ timeout: 60000 });
+  await captureScreen('regions-add-failed');
+});
+
+test('a repair that is rate-limited', async ({ page, phone, servers, captureScreen }) => {
+  await phone.open();
+  await startRegionDownload(page, { catalogueName: 'Waitītoki Valley' });
+  await waitForRegionsReady(page);
+  await page.evaluate((path) => window.preview.files.remove(path), getTilesetDirectory('vector'));
+  const fault = { type: 'status', status: 429, urlPattern: TILE_URL_PATTERN, skipCount: 60 };
+  servers.mapSource.setFault(fault);
+  await phone.restart({ shouldWaitForMap: false });
+  await openRegionsTab(page);
+  await expect(page.getByText(/^Repairing .* Service is busy/)).toBeVisible();
+  await captureScreen('regions-repairing');
 });
 
 test('the region list', async ({ page, phone, servers, captureScreen }) => {
