@@ -1,5 +1,7 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 
+import { EMPTY_COLLECTION } from '../../src/geo/emptyCollection';
+
 const VIEW_SIZE = [390, 844];
 const TILE_SIZE = 512;
 
@@ -82,7 +84,7 @@ export function createFakeMap() {
 
   function MapOverlay(props) {
     useEffect(() => {
-      overlays.set(props.id, props);
+      overlays.set(props.id, { ...props, data: props.data ?? EMPTY_COLLECTION });
       return () => overlays.delete(props.id);
     });
     return null;

@@ -1,22 +1,35 @@
 import { GeoJSONSource, Images, Layer } from '@maplibre/maplibre-react-native';
+import { File, Paths } from 'expo-file-system';
 import { memo, use, useCallback, useMemo } from 'react';
 
+import { EMPTY_COLLECTION } from '../geo/emptyCollection';
 import { SourceRegistryContext } from './SourceRegistryContext';
 
-// iOS does not accept the style specification's short form, in which the reducer is an operator.
-function expandClusterProperties(properties = {}) {
-  return Object.fromEntries(
-    Object.entries(properties).map(([name, [reducer, mapper]]) => [
-      name,
-      [Array.isArray(reducer) ? reducer : [reducer, ['accumulated'], ['get', name]], mapper],
-    ]),
-  );
+/**
+ * Returns the URI of a file that holds an empty collection. Android parses inline GeoJSON in the
+ * background, so a late inline placeholder would replace the file that followed it.
+ */
+function createPlaceholderData() {
+  const text = JSON.stringify(EMPTY_COLLECTION);
+  const file = new File(Paths.document, 'empty-collection.geojson');
+  try {
+    if (!file.size) file.write(text);
+    return file.uri;
+  } catch (error) {
+    console.warn(`Writing "${file.name}" failed: ${error.message}`);
+    return text;
+  }
+}
+
+function serializeData(data) {
+  if (data === null) return createPlaceholderData();
+  return typeof data === 'string' ? data : JSON.stringify(data);
 }
 
 function NativeMapOverlay({ id, data, cluster, images, layers }) {
   const sources = use(SourceRegistryContext);
   // `GeoJSONSource` would stringify an object again on every render.
-  const dataText = useMemo(() => (typeof data === 'string' ? data : JSON.stringify(data)), [data]);
+  const dataText = useMemo(() => serializeData(data), [data]);
   const registerSource = useCallback(
     (source) => {
       sources.set(id, source);
@@ -28,7 +41,6 @@ function NativeMapOverlay({ id, data, cluster, images, layers }) {
     cluster: true,
     clusterRadius: cluster.radius,
     clusterMaxZoom: cluster.maxZoom,
-    clusterProperties: expandClusterProperties(cluster.properties),
   };
 
   return (
@@ -43,5 +55,5 @@ function NativeMapOverlay({ id, data, cluster, images, layers }) {
   );
 }
 
-/** A GeoJSON source with its layers and images. `data` is a file URI or a GeoJSON object. */
+/** A GeoJSON source with its layers and images. `data` is a file URI, a GeoJSON object or `null`. */
 export default memo(NativeMapOverlay);

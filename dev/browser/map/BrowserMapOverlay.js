@@ -1,8 +1,7 @@
 import { use, useEffect, useLayoutEffect, useRef } from 'react';
 
+import { EMPTY_COLLECTION } from '../../../src/geo/emptyCollection';
 import { MapInstanceContext } from './MapInstanceContext';
-
-const EMPTY_COLLECTION = { type: 'FeatureCollection', features: [] };
 
 async function addImage(map, name, asset) {
   // On the web `require` always resolves to the 1x file; a phone picks the denser one.
@@ -17,7 +16,6 @@ function addSource(map, id, cluster) {
     cluster: true,
     clusterRadius: cluster.radius,
     clusterMaxZoom: cluster.maxZoom,
-    clusterProperties: cluster.properties ?? {},
   };
   map.addSource(id, { type: 'geojson', data: EMPTY_COLLECTION, ...clusterOptions });
 }
@@ -78,7 +76,7 @@ export default function BrowserMapOverlay({ id, data, cluster, images, layers })
   }, [map, id, layers]);
 
   useLayoutEffect(() => {
-    map.getSource(id).setData(data);
+    map.getSource(id).setData(data ?? EMPTY_COLLECTION);
   }, [map, id, data]);
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { getAnchorLayerId } from '../layerSlots';
 
 /**
  * Draws GeoJSON `data` (an object or a file URI) with style-spec `layers`, each naming its `slot`.
+ * Pass `null`, not an empty collection, while a file is awaited.
  * Keep it mounted and switch a layer off through `layout.visibility`.
  */
 export default function MapSource({ layers, ...props }) {

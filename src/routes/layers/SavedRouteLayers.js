@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '../../app/useApp';
-import { EMPTY_COLLECTION } from '../../geo/emptyCollection';
 import MapSource from '../../map/components/MapSource';
 import { useMapState } from '../../map/hooks/useMapState';
 import { usePressTarget } from '../../map/hooks/usePressTarget';
@@ -56,5 +55,5 @@ export default function SavedRouteLayers() {
   );
   usePressTarget({ layerIds: PRESSABLE_LAYER_IDS, getCandidates });
 
-  return <MapSource id="saved-routes" data={uri ?? EMPTY_COLLECTION} layers={layers} />;
+  return <MapSource id="saved-routes" data={uri} layers={layers} />;
 }
