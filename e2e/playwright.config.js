@@ -8,7 +8,7 @@ export default defineConfig({
   globalSetup: require.resolve('./support/servePreview'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? 2 : 1,
+  workers: 2,
   reporter: 'list',
   timeout: 120000,
   expect: { timeout: 20000 },
