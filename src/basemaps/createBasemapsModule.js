@@ -34,13 +34,15 @@ export async function createBasemapsModule({ services, connectivity }) {
   status.setState({ styles: await readStoredStyles(styleRepository) });
   const monitor = createProviderMonitor(providerClient.probeProvider, applyProviderStatus);
   const isOnline = () => connectivity.store.getState().isOnline;
+  const isChosen = (basemapId) => basemapId === store.getState().basemapId;
 
   async function refreshStyle(basemap, options) {
     const { style, hasChanged } = await styleRepository.refreshStyle(basemap, options);
     const { styles } = status.getState();
     if (hasChanged || !styles[basemap.id]) {
+      status.setState({ styles: { ...styles, [basemap.id]: style } });
       // The map reloads with the new style, so an earlier error no longer holds.
-      status.setState({ styles: { ...styles, [basemap.id]: style }, hasLoadError: false });
+      if (isChosen(basemap.id)) status.setState({ hasLoadError: false });
     }
     return style;
   }
@@ -48,8 +50,8 @@ export async function createBasemapsModule({ services, connectivity }) {
   async function loadStyle(basemapId = store.getState().basemapId) {
     if (!isOnline()) return;
     await refreshStyle(getBasemap(basemapId)).catch(() => {
-      const isChosen = basemapId === store.getState().basemapId;
-      if (isChosen && !status.getState().styles[basemapId]) status.setState({ hasLoadError: true });
+      if (isChosen(basemapId) && !status.getState().styles[basemapId])
+        status.setState({ hasLoadError: true });
     });
   }
 
@@ -88,7 +90,7 @@ export async function createBasemapsModule({ services, connectivity }) {
       if (hasLoadError && styles[store.getState().basemapId]) {
         status.setState({ hasLoadError: false });
       }
-      if (isOnline()) monitor.probeIfStale();
+      if (isOnline()) monitor.scheduleProbe();
     },
 
     retryBasemap() {

@@ -42,10 +42,14 @@ function assessStoredTiles(basemapId, { storedAreas, styles, viewport }) {
   };
 }
 
+function isProviderUnusable({ isOnline, providerStatus, hasLoadError, styles, basemapId }) {
+  const hasStyleFailed = hasLoadError && !styles[basemapId];
+  return !isOnline || ['slow', 'failing'].includes(providerStatus) || hasStyleFailed;
+}
+
 function chooseStoredTiles(input) {
   const chosenTiles = assessStoredTiles(input.basemapId, input);
-  const isProviderUnusable = !input.isOnline || ['slow', 'failing'].includes(input.providerStatus);
-  if (!isProviderUnusable) return chosenTiles;
+  if (!isProviderUnusable(input)) return chosenTiles;
   const siblingId = STORED_BASEMAP_IDS[getBasemap(input.basemapId).tilesetId];
   return [siblingId, ...Object.values(STORED_BASEMAP_IDS)]
     .map((basemapId) => assessStoredTiles(basemapId, input))
@@ -55,18 +59,19 @@ function chooseStoredTiles(input) {
 /**
  * Decides which basemap the map shows in `viewport`, and from where.
  *
- * Stored tiles show when they cover the view in enough detail, and wherever there are any until the
- * provider has answered. When the provider is unusable, a stored basemap replaces one that is not.
+ * Stored tiles show when they cover the view in enough detail, and wherever there are any unless the
+ * provider answers without errors. When it is unusable, a stored basemap replaces one that is not.
  * Returns `{ basemapId, isStored, isCovered, storedMaxZoom, isOutlineVisible }`.
  */
 export function chooseBasemapDisplay(input) {
   const { basemapId, score, coveredZoom, storedMaxZoom } = chooseStoredTiles(input);
-  const isProviderAnswering = input.isOnline && input.providerStatus === 'answering';
+  const isProviderAnswering =
+    input.isOnline && input.providerStatus === 'answering' && !input.hasLoadError;
   const tileZoom = getTileZoom(getBasemap(basemapId).tilesetId, input.viewport.zoom);
   const isStored = coveredZoom >= tileZoom || (score > 0 && !isProviderAnswering);
   // A region stores a screen's width of tiles around its bbox, so holding the centre is enough.
   const isCovered = isStored && score === CENTRE_SCORE;
-  const hasProviderTiles = isProviderAnswering && basemapId in input.styles && !input.hasLoadError;
+  const hasProviderTiles = isProviderAnswering && basemapId in input.styles;
   return {
     basemapId,
     isStored,

@@ -36,6 +36,14 @@ test.each(['unknown', 'slow', 'failing'])(
   },
 );
 
+test('enlarges stored tiles when the provider answers but its tiles fail', () => {
+  expect(chooseDisplay({ viewport: createViewport(17), hasLoadError: true }).isStored).toBe(true);
+});
+
+test('replaces a basemap whose style failed to load with the stored one', () => {
+  expect(chooseDisplay({ basemapId: 'topographic', hasLoadError: true }).basemapId).toBe('default');
+});
+
 test('uses the zoom that covers the whole view when regions differ in detail', () => {
   const detailedArea = { tilesetId: 'vector', bbox: [175.99, -41, 177, -39], maxZoom: 15 };
 

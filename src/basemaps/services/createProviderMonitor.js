@@ -8,8 +8,10 @@ const PROBE_INTERVAL_MS = 10000;
 export function createProviderMonitor(probeProvider, onStatus) {
   let lastProbeAt = -Infinity;
   let currentProbe = null;
+  let scheduledTimer = null;
 
   function cancelProbe() {
+    clearTimeout(scheduledTimer);
     clearTimeout(currentProbe?.slowTimer);
     currentProbe = null;
   }
@@ -28,9 +30,15 @@ export function createProviderMonitor(probeProvider, onStatus) {
     onStatus(status);
   }
 
-  function probeIfStale() {
-    if (!currentProbe && Date.now() - lastProbeAt >= PROBE_INTERVAL_MS) probeNow();
+  /** Probes as soon as `PROBE_INTERVAL_MS` has passed since the last probe. */
+  function scheduleProbe() {
+    if (currentProbe) return;
+    clearTimeout(scheduledTimer);
+    scheduledTimer = setTimeout(
+      probeNow,
+      Math.max(0, lastProbeAt + PROBE_INTERVAL_MS - Date.now()),
+    );
   }
 
-  return { probeNow, probeIfStale, cancelProbe };
+  return { probeNow, scheduleProbe, cancelProbe };
 }
