@@ -123,6 +123,14 @@ describe('a stored region', () => {
     expect(await listDetailTitles(WEST_BBOX)).toEqual(['west 1']);
   });
 
+  test('keeps its access land when a manifest omits the layer', async () => {
+    fileStore.manifest.layers = [];
+
+    await layers.synchronize();
+
+    expect(await listDetailTitles(WEST_BBOX)).toEqual(['west 1']);
+  });
+
   test('reads the new version after an update', async () => {
     await synchronizeVersion(2);
 

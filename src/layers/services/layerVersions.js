@@ -33,8 +33,10 @@ export function listStoredVersions({ versions }, layerId) {
     .sort((first, second) => second.version - first.version);
 }
 
-export function isLayerListed({ manifest }, layerId) {
-  return manifest?.layers.some((entry) => entry.id === layerId) ?? false;
+/** Stored access land counts as listed, so that a manifest without it cannot empty every region. */
+export function isLayerListed(contents, layerId) {
+  if (layerId === 'publicAccess' && listStoredVersions(contents, layerId).length > 0) return true;
+  return contents.manifest?.layers.some((entry) => entry.id === layerId) ?? false;
 }
 
 /**
