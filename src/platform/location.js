@@ -43,8 +43,10 @@ export const location = {
   },
   async watchHeading(listener) {
     // The magnetic heading is no substitute: declination exceeds 20° in much of the country.
-    const subscription = await watchHeadingAsync(({ trueHeading }) =>
-      listener(trueHeading < 0 ? null : trueHeading),
+    const subscription = await watchHeadingAsync(
+      ({ trueHeading }) => listener(trueHeading < 0 ? null : trueHeading),
+      // iOS ends the watch on magnetic interference, so the last heading no longer holds.
+      () => listener(null),
     );
     return () => subscription.remove();
   },

@@ -65,3 +65,12 @@ test.each([
 
   expect(listener).toHaveBeenCalledWith(expected);
 });
+
+test('delivers a null heading when the compass fails', async () => {
+  const listener = jest.fn();
+  await location.watchHeading(listener);
+
+  emitEvent('Expo.locationError', nativeModule.watchDeviceHeading, { reason: 'Unavailable' });
+
+  expect(listener).toHaveBeenCalledWith(null);
+});
