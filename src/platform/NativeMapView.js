@@ -5,10 +5,17 @@ import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../map/mapZoomLimits';
 import { SourceRegistryContext } from './SourceRegistryContext';
 import { subscribeToMapErrors } from './subscribeToMapErrors';
 
+const DEFAULT_CENTER_TOLERANCE_DEG = 1e-6;
+
 const toPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
 
-function toViewport({ center, zoom, bounds, userInteraction = false }) {
-  return { center, zoom, bbox: bounds, isUserGesture: userInteraction };
+/**
+ * Calls `callback` with the viewport, unless the camera is still the default one at 0°, 0°. iOS
+ * applies the initial camera at the first layout, which in a hidden tab follows the style's load.
+ */
+function reportViewport(callback, { center, zoom, bounds, userInteraction = false }) {
+  const isDefaultCamera = Math.hypot(...center) < DEFAULT_CENTER_TOLERANCE_DEG;
+  if (!isDefaultCamera) callback?.({ center, zoom, bbox: bounds, isUserGesture: userInteraction });
 }
 
 function createHandle(mapRef, cameraRef, sources) {
@@ -78,13 +85,12 @@ export default function NativeMapView({
     // The call is rejected if the map unmounts before the native side answers.
     const viewState = await mapRef.current.getViewState().catch(() => null);
     if (!mapRef.current) return;
-    if (viewState) callbacks.onViewportChange?.(toViewport(viewState));
+    if (viewState) reportViewport(callbacks.onViewportChange, viewState);
     callbacks.onReady?.();
   }
 
-  // Until the style has loaded, region events describe the default camera at 0°, 0°.
   const forwardViewport = (callback) => (event) =>
-    isStyleLoaded && callback?.(toViewport(event.nativeEvent));
+    isStyleLoaded && reportViewport(callback, event.nativeEvent);
 
   return (
     <MapLibreMap

@@ -57,6 +57,15 @@ describe('loading', () => {
     expect(onViewportChange).not.toHaveBeenCalled();
   });
 
+  test('reports no viewport when the style loads before the initial camera applies', async () => {
+    const onViewportChange = jest.fn();
+    MLRNMapViewModule.getViewState.mockResolvedValueOnce({ center: [0, 0], zoom: 3 });
+
+    await renderLoadedMap({ onViewportChange });
+
+    expect(onViewportChange).not.toHaveBeenCalled();
+  });
+
   test('reports the first viewport once the style has loaded', async () => {
     const onViewportChange = jest.fn();
 
