@@ -86,6 +86,7 @@ export async function createMapModule(app) {
     viewport: createViewport(lastView.getState().camera, SIZE_BEFORE_LAYOUT),
     size: SIZE_BEFORE_LAYOUT,
     sheetHeight: 0,
+    noticesHeight: 0,
     isReady: false,
     isVisible: false,
     userPanCount: 0,

@@ -14,6 +14,8 @@ import SheetHeader from './SheetHeader';
 
 const HANDLE_HEIGHT = 16;
 const MIN_VISIBLE_MAP_HEIGHT = 110;
+// The scale bar and attribution, with the margins around them and above the notices.
+const CREDITS_HEIGHT = 64;
 const MIN_EXPANSION = 48;
 
 /** Returns the resting height, then the expanded one when the content needs it. */
@@ -41,6 +43,9 @@ export default function Sheet({
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
   const mapHeight = useMapState((state) => state.size.height);
+  const visibleMapHeight = useMapState((state) =>
+    Math.max(MIN_VISIBLE_MAP_HEIGHT, state.noticesHeight + CREDITS_HEIGHT),
+  );
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const closeSheet = onClose ?? map.closeSheet;
@@ -51,9 +56,9 @@ export default function Sheet({
       chooseSnapPoints(
         HANDLE_HEIGHT + headerHeight + contentHeight,
         Math.round(mapHeight * restingFraction),
-        mapHeight - topInset - MIN_VISIBLE_MAP_HEIGHT,
+        mapHeight - topInset - visibleMapHeight,
       ),
-    [headerHeight, contentHeight, mapHeight, restingFraction, topInset],
+    [headerHeight, contentHeight, mapHeight, restingFraction, topInset, visibleMapHeight],
   );
   const sheetHeight = contentHeight > 0 ? snapPoints[0] : 0;
   useEffect(() => {
