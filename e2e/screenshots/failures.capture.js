@@ -61,6 +61,7 @@ test('routes and places on a failing database', async ({ page, phone, captureScr
   await phone.map.longPress(noAccess.coordinates);
   await captureScreen('failure-pin');
   await pressButton(page, 'Save');
+  await page.getByLabel('Name').fill('Car');
   await pressButton(page, 'Save place');
   await captureScreen('failure-place-save');
   await phone.restart();

@@ -28,6 +28,7 @@ test('layer notices', async ({ page, phone, captureScreen }) => {
   await phone.goOnline();
   await phone.map.moveCamera({ center: LANDMARKS.outsideCoverage.coordinates, zoom: 13 });
   await captureScreen('layers-not-covered');
+  await phone.map.moveCamera({ center, zoom: 12 });
   await page.getByRole('checkbox', { name: 'Access', exact: true }).click();
   await captureScreen('layers-access-off');
 });
@@ -39,4 +40,6 @@ test('first launch without a file store', async ({ page, phone, servers, capture
   await captureScreen('layers-never-synchronized');
   await page.getByRole('button', { name: 'Layers', exact: true }).click();
   await captureScreen('layers-panel-never-synchronized');
+  await scrollSheetToEnd(page);
+  await captureScreen('layers-panel-under-notices');
 });

@@ -19,7 +19,7 @@ test('map pictures', async ({ page, phone, captureScreen }) => {
   await pressButton(page, 'Locate');
   await expect(page.getByText('You’re on conservation land')).toBeVisible();
   await phone.map.waitForIdle();
-  await phone.map.moveCamera({ center: getPosition(-0.3, 0.9), zoom: 12.4 });
+  await phone.map.moveCamera({ center: getPosition(-0.35, 1.2), zoom: 12.9 });
   await captureScreen('manual-map');
   await pressButton(page, 'Layers');
   await captureScreen('manual-layers');
