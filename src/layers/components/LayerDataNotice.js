@@ -5,13 +5,16 @@ import MapNotice from '../../map/components/MapNotice';
 import { useIsOnline } from '../../network/useIsOnline';
 import { chooseDataNotice } from '../services/chooseDataNotice';
 
-/** Says when the map shows less access land, or less of another layer, than there is. */
-export default function LayerDataNotice() {
+/**
+ * Says when the map shows less access land, or less of another layer, than there is.
+ * `isWarningOnly` omits the notices about loading, simplification and other layers.
+ */
+export default function LayerDataNotice({ isWarningOnly }) {
   const { layers } = useApp();
   const isOnline = useIsOnline();
   const hasFault = useStore(layers.store, (state) => state.fileStoreFault !== null);
   const notice = chooseDataNotice(useStore(layers.viewStatusStore), useStore(layers.preferences));
-  if (!notice) return null;
+  if (!notice || (isWarningOnly && notice.tone !== 'warning')) return null;
 
   const { action, ...noticeProps } = notice;
   const actionProps = {

@@ -84,7 +84,7 @@ function AreaEditor({ preset, size }) {
         {mapElement}
         <SelectionRectangle rectangle={rectangle} size={size} onMoveCorner={dragCorner}>
           <View style={styles.notice}>
-            <LayerDataNotice />
+            <LayerDataNotice isWarningOnly />
           </View>
           <MapCredits viewport={camera} style={styles.credits} />
         </SelectionRectangle>
