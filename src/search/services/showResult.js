@@ -8,17 +8,34 @@ function showPin(app, { coordinates, title }, zoom) {
   app.map.showPoint(coordinates, zoom);
 }
 
-/** Opens the feature's pop-up, or drops a titled pin when its partition is not on the phone. */
-async function showFeature(app, result) {
+function openPopUp({ map }, { layerId, id: featureId, coordinates }, { geometry }) {
+  map.openSheet('feature', { layerId, featureId, coordinates });
+  if (geometry.type === 'Point') map.showPoint(coordinates, POINT_ZOOM);
+  else map.showBounds(getCoordinatesBbox(geometry.coordinates));
+}
+
+/** Fetches the partition of `result` and opens its pop-up, unless the pin's sheet has closed. */
+async function replacePinWithPopUp(app, result) {
   const { layerId, id: featureId, coordinates } = result;
+  const pinSheet = app.map.store.getState().sheet;
+  await app.layers.requestDetail(layerId, [...coordinates, ...coordinates]);
   const feature = await app.layers.getFeature(layerId, featureId);
-  if (!feature) {
-    showPin(app, result, PLACE_ZOOM);
+  if (!feature || app.map.store.getState().sheet !== pinSheet) return;
+  app.pin.removePin();
+  openPopUp(app, result, feature);
+}
+
+/** Opens the feature's pop-up. A titled pin stands in for as long as the feature is not stored. */
+async function showFeature(app, result) {
+  const feature = await app.layers.getFeature(result.layerId, result.id);
+  if (feature) {
+    openPopUp(app, result, feature);
     return;
   }
-  app.map.openSheet('feature', { layerId, featureId, coordinates });
-  if (feature.geometry.type === 'Point') app.map.showPoint(coordinates, POINT_ZOOM);
-  else app.map.showBounds(getCoordinatesBbox(feature.geometry.coordinates));
+  showPin(app, result, PLACE_ZOOM);
+  replacePinWithPopUp(app, result).catch((error) =>
+    console.warn(`Loading feature ${result.layerId}/${result.id} failed: ${error.message}`),
+  );
 }
 
 const SHOW_BY_TYPE = {
