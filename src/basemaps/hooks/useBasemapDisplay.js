@@ -4,10 +4,15 @@ import { useApp } from '../../app/useApp';
 import { useIsOnline } from '../../network/useIsOnline';
 import { chooseBasemapDisplay } from '../services/chooseBasemapDisplay';
 
-/** Returns `chooseBasemapDisplay` for `viewport`, with the inputs that decided it as `status`. */
-export function useBasemapDisplay(viewport, basemapIdOverride) {
+/** Returns the inputs of `chooseBasemapDisplay`, apart from the viewport. */
+export function useBasemapStatus(basemapIdOverride) {
   const { basemaps } = useApp();
   const basemapId = useStore(basemaps.store, (state) => basemapIdOverride ?? state.basemapId);
-  const status = { ...useStore(basemaps.status), basemapId, isOnline: useIsOnline(), viewport };
+  return { ...useStore(basemaps.status), basemapId, isOnline: useIsOnline() };
+}
+
+/** Returns `chooseBasemapDisplay` for `viewport`, with the inputs that decided it as `status`. */
+export function useBasemapDisplay(viewport, basemapIdOverride) {
+  const status = { ...useBasemapStatus(basemapIdOverride), viewport };
   return { ...chooseBasemapDisplay(status), status };
 }
