@@ -22,6 +22,13 @@ function describeEntry(entry) {
   };
 }
 
+/** Returns `error`, with the code `DISK_FULL` if `byteCount` did not fit. */
+function classifyWriteError(error, file, byteCount) {
+  if (Paths.availableDiskSpace >= byteCount + MIN_FREE_BYTES) return error;
+  const message = `Writing "${file.name}" failed: the disk is full.`;
+  return Object.assign(new Error(message, { cause: error }), { code: 'DISK_FULL' });
+}
+
 async function writeAtomically(file, content) {
   const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
   try {
@@ -29,11 +36,18 @@ async function writeAtomically(file, content) {
     temporaryFile.write(content);
     await temporaryFile.move(file, { overwrite: true });
   } catch (error) {
-    const isDiskFull = Paths.availableDiskSpace < content.length + MIN_FREE_BYTES;
+    const writeError = classifyWriteError(error, file, content.length);
     if (temporaryFile.exists) temporaryFile.delete();
-    if (!isDiskFull) throw error;
-    const message = `Writing "${file.name}" failed: the disk is full.`;
-    throw Object.assign(new Error(message, { cause: error }), { code: 'DISK_FULL' });
+    throw writeError;
+  }
+}
+
+// A new empty file cannot be half written, and the first launch creates over 700 of them.
+function createEmptyFile(file) {
+  try {
+    file.create({ intermediates: true });
+  } catch (error) {
+    throw classifyWriteError(error, file, 0);
   }
 }
 
@@ -43,7 +57,12 @@ export function createFiles(rootDirectory) {
   const getUri = (path) => `${rootUri}/${encodePath(path)}`;
   const getFile = (path) => new File(getUri(path));
   const hasPath = (path) => Paths.info(getUri(path)).exists;
-  const writeFile = async (path, content) => writeAtomically(getFile(path), content);
+
+  async function writeFile(path, content) {
+    const file = getFile(path);
+    if (content.length === 0 && !file.exists) createEmptyFile(file);
+    else await writeAtomically(file, content);
+  }
 
   return {
     getUri,

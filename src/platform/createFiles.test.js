@@ -32,6 +32,12 @@ test('replaces the content of an existing file', async () => {
   expect([...(await files.readBytes('tile.pbf'))]).toEqual([3]);
 });
 
+test('creates an empty file in a new directory', async () => {
+  await files.writeBytes('glyphs/a b/0.pbf', new Uint8Array(0));
+
+  expect(await files.list('glyphs/a b')).toMatchObject([{ name: '0.pbf', byteCount: 0 }]);
+});
+
 test('a failed write keeps the previous content', async () => {
   await files.writeText('style.json', 'old');
   failWrites(1e9);

@@ -13,12 +13,12 @@ export async function installGlyphs(files, glyphAssets, appVersion) {
     return;
   }
   for (const [stack, assetsByRange] of Object.entries(glyphAssets)) {
+    const storedNames = new Set(await files.listNames(`${GLYPH_DIRECTORY}/${stack}`));
     const installRange = (_, index) => {
       const range = `${index * RANGE_SIZE}-${(index + 1) * RANGE_SIZE - 1}`;
       const path = `${GLYPH_DIRECTORY}/${stack}/${range}.pbf`;
-      return range in assetsByRange
-        ? files.copyAsset(assetsByRange[range], path)
-        : files.writeBytes(path, new Uint8Array(0));
+      if (range in assetsByRange) return files.copyAsset(assetsByRange[range], path);
+      return storedNames.has(`${range}.pbf`) ? null : files.writeBytes(path, new Uint8Array(0));
     };
     await Promise.all(Array.from({ length: RANGE_COUNT }, installRange));
   }
