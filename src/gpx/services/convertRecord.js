@@ -5,6 +5,7 @@ import { parseDegrees, splitKmlTuples } from './createRecordParser';
 import { EXTENSION_TAG } from './gpxExtension';
 
 const LINE_BREAK_TAGS = ['br', 'p', 'div', 'tr', 'li'];
+const HIDDEN_TAGS = ['script', 'style'];
 
 function getChildText(element, tagName) {
   return Array.from(element.childNodes).find((node) => node.tagName === tagName)?.textContent;
@@ -18,10 +19,19 @@ function readExtension(document) {
 
 function convertHtmlToText(html) {
   let text = '';
+  let isHidden = false;
   const parser = new Parser({
-    ontext: (chunk) => (text += chunk),
-    onopentagname: (tagName) => (text += LINE_BREAK_TAGS.includes(tagName) ? '\n' : ''),
-    onclosetag: (tagName) => (text += tagName === 'td' ? ' ' : ''),
+    ontext(chunk) {
+      if (!isHidden) text += chunk;
+    },
+    onopentagname(tagName) {
+      isHidden = HIDDEN_TAGS.includes(tagName);
+      if (LINE_BREAK_TAGS.includes(tagName)) text += '\n';
+    },
+    onclosetag(tagName) {
+      isHidden = false;
+      if (tagName === 'td') text += ' ';
+    },
   });
   parser.end(html);
   return text.replace(/\n\s+/g, '\n');

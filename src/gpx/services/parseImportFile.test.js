@@ -80,6 +80,17 @@ describe('files from other apps', () => {
 
     expect(waypoints[0].note).toBe('Six bunks\nWood & water');
   });
+
+  test('omits the scripts and styles of an HTML description', async () => {
+    const html = '<style>td {}</style>Six bunks<script>changeImage()</script>';
+    const point = '<Point><coordinates>176.1,-39.8</coordinates></Point>';
+
+    const { waypoints } = await parseContent(
+      createKml(`<description><![CDATA[${html}]]></description>${point}`),
+    );
+
+    expect(waypoints[0].note).toBe('Six bunks');
+  });
 });
 
 describe('encodings and spellings', () => {
