@@ -18,11 +18,14 @@ const MIN_VISIBLE_MAP_HEIGHT = 110;
 const CREDITS_HEIGHT = 64;
 const MIN_EXPANSION = 48;
 
-/** Returns the resting height, then the expanded one when the content needs it. */
+/**
+ * Returns the resting height and the expanded height, which are equal for short content. There are
+ * always two, because an expanded `BottomSheet` does not move when its snap point is removed.
+ */
 function chooseSnapPoints(naturalHeight, restingLimit, expandedLimit) {
   const expandedHeight = Math.min(naturalHeight, expandedLimit);
   return expandedHeight - restingLimit < MIN_EXPANSION
-    ? [expandedHeight]
+    ? [expandedHeight, expandedHeight]
     : [restingLimit, expandedHeight];
 }
 
@@ -50,6 +53,12 @@ export default function Sheet({
   const [contentHeight, setContentHeight] = useState(0);
   const closeSheet = onClose ?? map.closeSheet;
   useBackButton(closeSheet);
+
+  // A swipe ends on the UI thread, so its callback can arrive after another sheet has opened.
+  const [mountedSheet] = useState(() => map.store.getState().sheet);
+  const handleSwipeClose = () => {
+    if (map.store.getState().sheet === mountedSheet) closeSheet();
+  };
 
   const snapPoints = useMemo(
     () =>
@@ -85,7 +94,7 @@ export default function Sheet({
         failOffsetX={[-12, 12]}
         enablePanDownToClose={isDismissible}
         animatedPosition={sheetTop}
-        onClose={closeSheet}
+        onClose={handleSwipeClose}
         backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
         handleStyle={styles.handle}
         handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.border }]}
