@@ -6,6 +6,7 @@ import { SourceRegistryContext } from './SourceRegistryContext';
 import { subscribeToMapErrors } from './subscribeToMapErrors';
 
 const DEFAULT_CENTER_TOLERANCE_DEG = 1e-6;
+const IDLE_TIMEOUT_MS = 500;
 
 const toPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
 
@@ -54,6 +55,36 @@ function useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds) {
 }
 
 /**
+ * Returns the handlers of MapLibre's region events. iOS sends no end event for a move that a touch
+ * cancels or that ends while the app is inactive, so `IDLE_TIMEOUT_MS` without movement also ends it.
+ */
+function useRegionHandlers(isStyleLoaded, { onViewportMove, onViewportChange }) {
+  const timerRef = useRef(null);
+  const endMoveRef = useRef(null);
+
+  function endMove(viewState) {
+    clearTimeout(timerRef.current);
+    reportViewport(onViewportChange, viewState);
+  }
+
+  function continueMove(viewState) {
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => endMoveRef.current(viewState), IDLE_TIMEOUT_MS);
+    reportViewport(onViewportMove, viewState);
+  }
+
+  useEffect(() => {
+    endMoveRef.current = endMove;
+  });
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  return {
+    onRegionIsChanging: (event) => isStyleLoaded && continueMove(event.nativeEvent),
+    onRegionDidChange: (event) => isStyleLoaded && endMove(event.nativeEvent),
+  };
+}
+
+/**
  * A north-up MapLibre map without ornaments. `mapStyle` and `initialCamera` are read once, because
  * replacing the style of a live map can crash Android: remount by `key` instead. The children
  * mount, and the ref may be called, once `onReady` has fired.
@@ -76,6 +107,7 @@ export default function NativeMapView({
 
   useImperativeHandle(ref, () => createHandle(mapRef, cameraRef, sources), [sources]);
   useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds);
+  const regionHandlers = useRegionHandlers(isStyleLoaded, callbacks);
 
   const reportLoadError = useEffectEvent((failure) => callbacks.onLoadError?.(failure));
   useEffect(() => subscribeToMapErrors((failure) => reportLoadError(failure)), []);
@@ -88,9 +120,6 @@ export default function NativeMapView({
     if (viewState) reportViewport(callbacks.onViewportChange, viewState);
     callbacks.onReady?.();
   }
-
-  const forwardViewport = (callback) => (event) =>
-    isStyleLoaded && reportViewport(callback, event.nativeEvent);
 
   return (
     <MapLibreMap
@@ -106,8 +135,7 @@ export default function NativeMapView({
       scaleBar={false}
       onPress={(event) => callbacks.onPress?.(toPress(event.nativeEvent))}
       onLongPress={(event) => callbacks.onLongPress?.(toPress(event.nativeEvent))}
-      onRegionIsChanging={forwardViewport(callbacks.onViewportMove)}
-      onRegionDidChange={forwardViewport(callbacks.onViewportChange)}
+      {...regionHandlers}
       onDidFinishLoadingStyle={handleStyleLoad}
       onDidFailLoadingMap={() => callbacks.onLoadError?.({ sourceId: null })}
     >

@@ -127,6 +127,47 @@ describe('gestures', () => {
   });
 });
 
+describe('the end of a move', () => {
+  const MOVE_EVENT = { nativeEvent: { ...CAMERA, zoom: 14, bounds: BBOX } };
+  const onViewportChange = jest.fn();
+
+  async function startMove() {
+    const nativeView = await renderLoadedMap({ onViewportChange });
+    onViewportChange.mockClear();
+    jest.useFakeTimers();
+    nativeView.props.onRegionIsChanging(MOVE_EVENT);
+    return nativeView;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('is reported when the native map sends no end event', async () => {
+    await startMove();
+
+    jest.runOnlyPendingTimers();
+
+    expect(onViewportChange).toHaveBeenCalledWith(expect.objectContaining({ zoom: 14 }));
+  });
+
+  test('is reported once when the native map sends its end event', async () => {
+    const nativeView = await startMove();
+
+    nativeView.props.onRegionDidChange(MOVE_EVENT);
+    jest.runOnlyPendingTimers();
+
+    expect(onViewportChange).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not reported after the map has unmounted', async () => {
+    await startMove();
+
+    screen.unmount();
+    jest.runOnlyPendingTimers();
+
+    expect(onViewportChange).not.toHaveBeenCalled();
+  });
+});
+
 describe('ref', () => {
   test('moveCamera eases over the given duration', async () => {
     await renderLoadedMap();
