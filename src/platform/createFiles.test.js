@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
@@ -95,4 +96,15 @@ test('remove accepts a missing path', async () => {
   await files.remove('missing');
 
   expect(deleteAsync).toHaveBeenCalledWith(files.getUri('missing'), { idempotent: true });
+});
+
+test('copyAsset writes the bundled bytes to the URI that the map reads', async () => {
+  const bundledFile = new File(Paths.document, 'bundled.pbf');
+  bundledFile.write(Uint8Array.of(1, 2));
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: bundledFile.uri });
+  const path = 'glyphs/Inter Bold/0-255.pbf';
+
+  await files.copyAsset(require('../../assets/glyphs/inter_bold_0_255.pbf'), path);
+
+  expect([...(await new File(files.getUri(path)).bytes())]).toEqual([1, 2]);
 });

@@ -1,12 +1,12 @@
 import { File, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Linking, NativeModules, Platform, Share } from 'react-native';
 
 import { stubExpoModules } from '../../dev/testing/stubExpoModules';
 
 const nativeModules = stubExpoModules({
   ExpoClipboard: { setStringAsync: jest.fn() },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
-  ExpoHaptics: { impactAsync: jest.fn() },
+  ExpoHaptics: { impactAsync: jest.fn(), performHapticsAsync: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   ExpoMediaLibraryNext: {
     Query: class {},
@@ -15,9 +15,13 @@ const nativeModules = stubExpoModules({
     requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   },
   ExpoSharing: { shareAsync: jest.fn() },
+  ExpoSplashScreen: { hide: jest.fn() },
   ExpoWebBrowser: { openBrowserAsync: jest.fn() },
 });
+NativeModules.RNViewShot = { captureRef: jest.fn() };
 const { device } = require('./device');
+
+afterEach(() => jest.restoreAllMocks());
 
 test('copyText writes to the clipboard', async () => {
   await device.copyText('-40, 176');
@@ -52,6 +56,46 @@ test('triggerHaptic plays an impact on iOS', () => {
   device.triggerHaptic();
 
   expect(nativeModules.ExpoHaptics.impactAsync).toHaveBeenCalledWith('medium');
+});
+
+test('triggerHaptic on Android uses a constant that needs no VIBRATE permission', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.replaceProperty(require('expo-modules-core').Platform, 'OS', 'android');
+
+  device.triggerHaptic();
+
+  expect(nativeModules.ExpoHaptics.performHapticsAsync).toHaveBeenCalledWith('long-press');
+});
+
+test('triggerHaptic logs a failure instead of rejecting', async () => {
+  nativeModules.ExpoHaptics.impactAsync.mockRejectedValueOnce(new Error('No engine'));
+  jest.spyOn(console, 'warn').mockImplementation();
+
+  device.triggerHaptic();
+  await new Promise(setImmediate);
+
+  expect(console.warn).toHaveBeenCalledWith('Haptic feedback failed: No engine');
+});
+
+test('hideSplashScreen hides the native splash screen', () => {
+  device.hideSplashScreen();
+
+  expect(nativeModules.ExpoSplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test('openSystemSettings opens the settings of the app', async () => {
+  await device.openSystemSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('captureView asks for the view as a Base64 PNG', async () => {
+  const viewTag = 42;
+
+  await device.captureView({ current: viewTag });
+
+  const expectedOptions = expect.objectContaining({ format: 'png', result: 'base64' });
+  expect(NativeModules.RNViewShot.captureRef).toHaveBeenCalledWith(viewTag, expectedOptions);
 });
 
 test('keepAwake releases its own tag', async () => {
