@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { validateName } from './validateName';
-
+export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
 
 // XML 1.0 cannot hold these characters, so text that contains one could not be exported.
@@ -23,6 +22,16 @@ export function truncateText(text, maxLength) {
   if (characters.length <= maxLength) return text;
   const keptText = characters.slice(0, maxLength - 1).join('');
   return `${keptText.trimEnd()}…`;
+}
+
+/** Returns the message for a route, place or region `name` that is not valid, otherwise `null`. */
+export function validateName(name) {
+  const characterCount = [...name.trim()].length;
+  if (characterCount === 0) return 'Enter a name.';
+  if (characterCount > MAX_NAME_LENGTH) {
+    return `Use ${MAX_NAME_LENGTH} characters or fewer. This name has ${characterCount}.`;
+  }
+  return null;
 }
 
 /** Returns the message for a `note` that is too long, otherwise `null`. */

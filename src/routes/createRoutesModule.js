@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { nameSchema, truncateText } from '../format/userText';
-import { MAX_NAME_LENGTH } from '../format/validateName';
+import { MAX_NAME_LENGTH, nameSchema, truncateText } from '../format/userText';
 import { simplifyLine } from '../geo/simplifyLine';
 import { createDrawing, hasUnsavedWork } from './services/createDrawing';
 import { createRoute } from './services/createRoute';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { validateName } from '../format/validateName';
+import { validateName } from '../format/userText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import Dialog from './Dialog';

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
-import { MAX_NOTE_LENGTH, normalizeName, normalizeNote, truncateText } from '../../format/userText';
-import { MAX_NAME_LENGTH } from '../../format/validateName';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  normalizeName,
+  normalizeNote,
+  truncateText,
+} from '../../format/userText';
 import { roundPosition } from '../../geo/positions';
 import { isRing, MIN_VERTEX_COUNT } from '../../routes/services/routeGeometry';
 import { findIconIdBySymbol, WAYPOINT_ICONS } from '../../waypoints/waypointIcons';

@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../../app/useApp';
 import { formatByteCount, formatCount, formatNumber } from '../../format/formatQuantity';
-import { truncateText } from '../../format/userText';
-import { MAX_NAME_LENGTH } from '../../format/validateName';
+import { MAX_NAME_LENGTH, truncateText } from '../../format/userText';
 import { getBboxCenter } from '../../geo/bbox';
 import { useIsOnline } from '../../network/useIsOnline';
 import Button from '../../ui/Button';

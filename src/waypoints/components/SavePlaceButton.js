@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../app/useApp';
-import { truncateText } from '../../format/userText';
-import { MAX_NAME_LENGTH } from '../../format/validateName';
+import { MAX_NAME_LENGTH, truncateText } from '../../format/userText';
 import { isSamePosition, roundPosition } from '../../geo/positions';
 import Button from '../../ui/Button';
 import { DEFAULT_WAYPOINT_ICON } from '../waypointIcons';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { validateNote } from '../../format/userText';
-import { validateName } from '../../format/validateName';
+import { validateName, validateNote } from '../../format/userText';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
 import Dialog from '../../ui/Dialog';
