@@ -1,3 +1,4 @@
+import { assertNotAborted } from '../../app/assertNotAborted';
 import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 import { appendPieces, classifyLegs, getLegsBbox, summarizeStretches } from './classifyRouteAccess';
 import { listRouteLegs } from './listRouteLegs';
@@ -36,12 +37,6 @@ function* generateChunks(lines) {
   }
 }
 
-function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw Object.assign(new Error('The route access check was aborted.'), { name: 'AbortError' });
-  }
-}
-
 /**
  * Resolves to the result of `classifyRouteAccess` for `lines` on the stored full-detail data of the
  * `layers` module. It yields between chunks, reports `onProgress(fraction)` and rejects when
@@ -57,7 +52,7 @@ export async function checkRouteAccess(layers, lines, { signal, onProgress } = {
       signal,
     });
     await yieldToEventLoop();
-    throwIfAborted(signal);
+    assertNotAborted(signal);
     if (!isComplete && checkedLengthM < MAX_FETCHED_LENGTH_M) {
       layers.requestDetail('publicAccess', bbox);
     }

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { assertNotAborted } from '../../app/assertNotAborted';
 import {
   queryFeatureParts,
   queryRowIdsJson,
@@ -78,7 +79,7 @@ export function createFeatureReader(cache) {
     const featuresByRowId = new Map(rowIds.map((rowId) => [rowId, parsedFeatures.get(rowId)]));
     const unreadRowIds = rowIds.filter((rowId) => !featuresByRowId.get(rowId));
     for (let offset = 0; offset < unreadRowIds.length; offset += PAGE_ROW_COUNT) {
-      if (signal?.aborted) throw new Error('The feature query was cancelled.');
+      assertNotAborted(signal);
       const rows = await queryRows(database, unreadRowIds.slice(offset, offset + PAGE_ROW_COUNT));
       for (const row of rows) {
         const feature = parseRow(row);

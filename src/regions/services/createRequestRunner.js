@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 
+import { assertNotAborted } from '../../app/assertNotAborted';
 import { DownloadError, getFailureReason, isPermanent, isRateLimited } from './downloadErrors';
-import { assertNotAborted, waitForDuration } from './scheduling';
+import { waitForDuration } from './scheduling';
 
 export const MAX_CONCURRENCY = 16;
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];

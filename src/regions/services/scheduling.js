@@ -1,10 +1,7 @@
+import { assertNotAborted } from '../../app/assertNotAborted';
 import { yieldToEventLoop } from '../../app/yieldToEventLoop';
 
 const TIME_SLICE_MS = 8;
-
-export function assertNotAborted(signal) {
-  if (signal?.aborted) throw new Error('The operation was aborted.');
-}
 
 /** Resolves after `durationMs`, or rejects as soon as `signal` aborts. */
 export async function waitForDuration(durationMs, signal) {
