@@ -42,10 +42,6 @@ export function parseRecord({ kind, text }) {
   return { id, properties, kind, parts };
 }
 
-export function sumByteCounts(records) {
-  return records.reduce((byteCount, record) => byteCount + record.byteCount, 0);
-}
-
 /** Returns the bbox that contains every record. */
 export function getRecordsBbox(records) {
   return getCoordinatesBbox(records.map(({ bbox }) => [bbox.slice(0, 2), bbox.slice(2)]));

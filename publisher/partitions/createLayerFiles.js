@@ -1,4 +1,5 @@
-import { compareIds, getRecordsBbox, sumByteCounts } from '../features/createRecords';
+import { sumByteCounts } from '../../src/app/sumByteCounts';
+import { compareIds, getRecordsBbox } from '../features/createRecords';
 import { createHashedFile } from '../output/createHashedFile';
 import { dissolveAccessRecords } from './dissolveAccessRecords';
 import { generaliseRecords, selectLargestRecords, thinRecords } from './generaliseRecords';

@@ -8,8 +8,8 @@ import {
   createRectangleRing,
   TEST_ORIGIN,
 } from '../../dev/testing/createTestGeometry';
+import { sumByteCounts } from '../../src/app/sumByteCounts';
 import { containsBbox, getCoordinatesBbox } from '../../src/geo/bbox';
-import { sumByteCounts } from '../features/createRecords';
 import { thinRecords } from './generaliseRecords';
 
 const PARTITION_BYTE_COUNT = 8000;

@@ -1,5 +1,6 @@
+import { sumByteCounts } from '../../src/app/sumByteCounts';
 import { getBboxCenter } from '../../src/geo/bbox';
-import { compareIds, sumByteCounts } from '../features/createRecords';
+import { compareIds } from '../features/createRecords';
 
 // The root is fixed, so that cell boundaries do not depend on the data.
 const ROOT_CELL = { x: -256, y: -256, size: 512 };

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { sumByteCounts } from '../../app/sumByteCounts';
 import { isNotFoundError } from '../../fileStore/getFileStoreFault';
 import { InvalidFileError } from '../../fileStore/InvalidFileError';
 import { padBbox } from '../../geo/bbox';
@@ -16,7 +17,6 @@ import {
 const REGION_MARGIN_M = 500;
 const CONCURRENT_REQUEST_COUNT = 2;
 
-const sumByteCounts = (files) => files.reduce((sum, file) => sum + file.byteCount, 0);
 const listCommittedClaims = (claims) => claims.filter((claim) => !claim.isPending);
 
 /** Returns a claim on the newest version of every layer around `bbox`. */

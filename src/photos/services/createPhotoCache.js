@@ -1,12 +1,12 @@
 import SparkMD5 from 'spark-md5';
 
+import { sumByteCounts } from '../../app/sumByteCounts';
+
 export const MAX_CACHE_BYTE_COUNT = 100e6;
 const CACHE_DIRECTORY = 'photos';
 
 // iOS appends ".png" to a file URL that has no extension. Decoders ignore the extension itself.
 const getPhotoPath = (url) => `${CACHE_DIRECTORY}/${SparkMD5.hash(url)}.jpg`;
-
-const sumByteCounts = (entries) => entries.reduce((sum, entry) => sum + entry.byteCount, 0);
 
 /** Stores photos by URL in at most `maxByteCount` bytes, evicting the oldest first. */
 export function createPhotoCache(files, maxByteCount = MAX_CACHE_BYTE_COUNT) {

@@ -1,3 +1,4 @@
+import { sumByteCounts } from '../../app/sumByteCounts';
 import { getTilesetDirectory, TILESETS } from '../../basemaps/tilesets';
 import {
   getColumnDirectory,
@@ -7,8 +8,6 @@ import {
   listTileRanges,
 } from './regionTiles';
 import { createTimeSlicer } from './scheduling';
-
-const sumByteCounts = (entries) => entries.reduce((sum, entry) => sum + entry.byteCount, 0);
 
 export async function hasAllTiles(files, region, signal) {
   const yieldIfDue = createTimeSlicer(signal);
