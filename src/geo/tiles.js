@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 const MAP_TILE_SIZE = 512;
 const EQUATOR_LENGTH_M = 40075016.686;
 
@@ -17,7 +19,7 @@ export function convertFromTilePosition([x, y], zoom) {
 
 /** Returns the inclusive range of tiles that cover `bbox` at zoom `z`. */
 export function getTileRange([minLon, minLat, maxLon, maxLat], z) {
-  const clampIndex = (value) => Math.min(2 ** z - 1, Math.max(0, Math.floor(value)));
+  const clampIndex = (value) => clamp(Math.floor(value), 0, 2 ** z - 1);
   const [minX, minY] = convertToTilePosition([minLon, maxLat], z).map(clampIndex);
   const [maxX, maxY] = convertToTilePosition([maxLon, minLat], z).map(clampIndex);
   return { z, minX, minY, maxX, maxY };

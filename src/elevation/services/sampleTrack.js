@@ -1,3 +1,4 @@
+import { clamp } from '../../geo/clamp';
 import { listLines, measureDistanceM } from '../../geo/measure';
 import { orderLineParts } from './orderLineParts';
 
@@ -34,7 +35,7 @@ export function sampleTrack(geometry) {
   const segments = listSegments(geometry);
   const lengthM = segments[segments.length - 1].endM;
   const spacingM = Math.max(MIN_SPACING_M, lengthM / (MAX_SAMPLE_COUNT - 1));
-  const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.max(2, Math.ceil(lengthM / spacingM) + 1));
+  const sampleCount = clamp(Math.ceil(lengthM / spacingM) + 1, 2, MAX_SAMPLE_COUNT);
   let segmentIndex = 0;
   return Array.from({ length: sampleCount }, (_, index) => {
     const distM = index === sampleCount - 1 ? lengthM : index * spacingM;

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '../../geo/clamp';
 import IconButton from '../../ui/IconButton';
 import Text from '../../ui/Text';
 import { DARK_COLORS, SCREEN_MARGIN } from '../../ui/theme';
@@ -21,7 +22,7 @@ export default function PhotoViewerScreen() {
 
   const handleScroll = ({ nativeEvent }) => {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
-    setPageIndex(Math.min(photos.length - 1, Math.max(0, nearestIndex)));
+    setPageIndex(clamp(nearestIndex, 0, photos.length - 1));
   };
 
   return (

@@ -1,5 +1,6 @@
 // A selection is a `camera` and a `rectangle`: `{ left, top, right, bottom }`, in points from the
 // centre of the map view. The rectangle stays on the screen while the map moves under it.
+import { clamp } from '../../geo/clamp';
 import { projectToOffset, unprojectOffset } from '../../geo/tiles';
 import { getCameraForBounds } from '../../map/services/getCameraForTarget';
 
@@ -11,8 +12,6 @@ const INITIAL_PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
 const DEFAULT_VIEW_FRACTION = 0.65;
 const MIN_INITIAL_ZOOM = 7;
 const MAX_INITIAL_ZOOM = 12;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 function createCentredRectangle(width, height) {
   return { left: -width / 2, top: -height / 2, right: width / 2, bottom: height / 2 };

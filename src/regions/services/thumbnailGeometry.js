@@ -1,3 +1,5 @@
+import { clamp } from '../../geo/clamp';
+
 /** The side of a thumbnail's square coordinate system. */
 export const THUMBNAIL_SIZE = 112;
 
@@ -6,10 +8,7 @@ const CLIP_MARGIN = 8;
 /** Returns a function from `[lon, lat]` to whole pixels, clamped to just outside the thumbnail. */
 export function createProjection([minLon, minLat, maxLon, maxLat]) {
   const convertToPixel = (fraction) =>
-    Math.min(
-      THUMBNAIL_SIZE + CLIP_MARGIN,
-      Math.max(-CLIP_MARGIN, Math.round(fraction * THUMBNAIL_SIZE)),
-    );
+    clamp(Math.round(fraction * THUMBNAIL_SIZE), -CLIP_MARGIN, THUMBNAIL_SIZE + CLIP_MARGIN);
   return ([longitude, latitude]) => [
     convertToPixel((longitude - minLon) / (maxLon - minLon)),
     convertToPixel((maxLat - latitude) / (maxLat - minLat)),

@@ -1,3 +1,4 @@
+import { clamp } from '../../geo/clamp';
 import { LABEL_HEIGHT, PEN_COLORS } from '../annotationStyles';
 
 const MIN_DRAG_DISTANCE = 8;
@@ -15,7 +16,6 @@ export function createEditorState(size) {
 
 const getCommitted = (state) => state.history.at(-1);
 const commit = (state, annotations) => ({ ...state, history: [...state.history, annotations] });
-const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 const hasMoved = ({ points }) =>
   points.some(([x, y]) => Math.hypot(x - points[0][0], y - points[0][1]) >= MIN_DRAG_DISTANCE);
 
