@@ -1,3 +1,4 @@
+import { interpolateZoom } from '../map/interpolateZoom';
 import { MAP_FONTS } from '../map/mapFonts';
 import { MAP_COLORS } from '../ui/theme';
 import { createMarkerExpression } from './getMarkerId';
@@ -43,7 +44,7 @@ export function createMarkerLayers(layerId, { visibility, minZoom = 0, overlapMi
     layout: {
       visibility,
       'icon-image': createMarkerExpression(layerId),
-      'icon-size': ['interpolate', ['linear'], ['zoom'], 8, 0.55, 12, BADGE_ICON_SIZE],
+      'icon-size': interpolateZoom([8, 0.55], [12, BADGE_ICON_SIZE]),
       // Android reads this property as an array and crashes on a number.
       'icon-padding': [0],
       'icon-allow-overlap': ['step', ['zoom'], false, overlapMinZoom, true],

@@ -1,3 +1,4 @@
+import { interpolateZoom } from '../../map/interpolateZoom';
 import { MAP_FONTS } from '../../map/mapFonts';
 import { MAP_COLORS } from '../../ui/theme';
 import { ACCESS_TYPES } from '../accessTypes';
@@ -22,10 +23,6 @@ function createFilter(hiddenTypeIds, isIncluded = () => true) {
   const includedIds = ACCESS_TYPES.filter(isIncluded).map(({ id }) => id);
   const exclusions = hiddenTypeIds.map((id) => ['!=', ACCESS_TYPE, id]);
   return ['all', ['match', ACCESS_TYPE, includedIds, true, false], ...exclusions];
-}
-
-function interpolateZoom(...stops) {
-  return ['interpolate', ['linear'], ['zoom'], ...stops.flat(1)];
 }
 
 // A 20 m strip is only 1.4 points wide at zoom 12, so there its outline is what shows it.

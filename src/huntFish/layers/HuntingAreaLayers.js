@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useApp } from '../../app/useApp';
 import { useLayerSource } from '../../layers/hooks/useLayerSource';
 import MapSource from '../../map/components/MapSource';
+import { interpolateZoom } from '../../map/interpolateZoom';
 import { pickMarkerImages } from '../../markers/markerImages';
 import { HATCH_STYLES } from '../../markers/markerStyles';
 import { useFeaturePressTarget } from '../../popups/hooks/useFeaturePressTarget';
@@ -18,15 +19,7 @@ const MIN_ZOOM = 7;
 const IMAGES = pickMarkerImages(Object.keys(HATCH_STYLES));
 const HATCH_LAYER_IDS = HUNTING_STATUS_IDS.map((statusId) => `hunting-${statusId}-hatch`);
 
-const scaleByZoom = (value) => [
-  'interpolate',
-  ['linear'],
-  ['zoom'],
-  MIN_ZOOM,
-  value / 2,
-  12,
-  value,
-];
+const scaleByZoom = (value) => interpolateZoom([MIN_ZOOM, value / 2], [12, value]);
 
 // Areas have no tint, which is the mark of access land. The most restrictive draw on top.
 function createLayers(visibility, areaFilter) {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useLayerSource } from '../../layers/hooks/useLayerSource';
 import { getLayerDefinition } from '../../layers/layerDefinitions';
 import MapSource from '../../map/components/MapSource';
+import { interpolateZoom } from '../../map/interpolateZoom';
 import { createMarkerLayers } from '../../markers/createMarkerLayers';
 import { listMarkerIds } from '../../markers/getMarkerId';
 import { pickMarkerImages } from '../../markers/markerImages';
@@ -23,7 +24,7 @@ function createLayers(layerId, visibility) {
     layout: { visibility },
     paint: {
       'circle-color': getLayerDefinition(layerId).color,
-      'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 2, BADGE_MIN_ZOOM, 4],
+      'circle-radius': interpolateZoom([6, 2], [BADGE_MIN_ZOOM, 4]),
       'circle-stroke-color': MAP_COLORS.halo,
       'circle-stroke-width': 1,
     },

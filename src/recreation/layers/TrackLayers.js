@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useLayerSource } from '../../layers/hooks/useLayerSource';
 import MapSource from '../../map/components/MapSource';
+import { interpolateZoom } from '../../map/interpolateZoom';
 import { useFeaturePressTarget } from '../../popups/hooks/useFeaturePressTarget';
 import { MAP_COLORS } from '../../ui/theme';
 import { TRACK_STYLE_EXPRESSION, TRACK_STYLES } from '../services/trackStyles';
@@ -9,7 +10,7 @@ import { TRACK_STYLE_EXPRESSION, TRACK_STYLES } from '../services/trackStyles';
 const CASING_WIDTH = 2.2;
 const LINE_LAYER_IDS = Object.keys(TRACK_STYLES).map((styleId) => `tracks-${styleId}`);
 
-const scaleByZoom = (width) => ['interpolate', ['linear'], ['zoom'], 7, width * 0.55, 13, width];
+const scaleByZoom = (width) => interpolateZoom([7, width * 0.55], [13, width]);
 
 // MapLibre Native cannot vary dashes by feature, so each style is a layer of its own.
 function createLayers(visibility) {

@@ -1,10 +1,11 @@
+import { interpolateZoom } from '../../map/interpolateZoom';
 import { MAP_COLORS } from '../../ui/theme';
 import { STRETCH_STYLES } from '../stretchStyles';
 
 const LINE_FILTER = ['==', ['geometry-type'], 'LineString'];
 const POINT_FILTER = ['==', ['geometry-type'], 'Point'];
 
-const createZoomRamp = (low, high) => ['interpolate', ['linear'], ['zoom'], 6, low, 12, high];
+const scaleByZoom = (low, high) => interpolateZoom([6, low], [12, high]);
 
 function createLineLayer(id, filter, { color, dashArray, isCasing }) {
   return {
@@ -15,7 +16,7 @@ function createLineLayer(id, filter, { color, dashArray, isCasing }) {
     layout: { 'line-join': 'round', 'line-cap': dashArray ? 'butt' : 'round' },
     paint: {
       'line-color': color,
-      'line-width': isCasing ? createZoomRamp(5, 8) : createZoomRamp(2.5, 4),
+      'line-width': isCasing ? scaleByZoom(5, 8) : scaleByZoom(2.5, 4),
       ...(dashArray && { 'line-dasharray': dashArray }),
     },
   };
