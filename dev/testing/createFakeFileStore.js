@@ -1,19 +1,14 @@
 import { createHash } from 'node:crypto';
 
+import { createBboxRing } from '../../src/geo/bbox';
+
 /** Returns a square parcel that fills `bbox`. */
-export function createParcel(id, [west, south, east, north], properties = {}) {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+export function createParcel(id, bbox, properties = {}) {
   return {
     type: 'Feature',
     id,
     properties: { accessType: 'conservationLand', ...properties },
-    geometry: { type: 'Polygon', coordinates: [ring] },
+    geometry: { type: 'Polygon', coordinates: [createBboxRing(bbox)] },
   };
 }
 

@@ -1,5 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
+import { createBboxRing } from '../../src/geo/bbox';
+
 /** The origin of the test geometry, in the Ruahine Range. */
 export const TEST_ORIGIN = [176, -40];
 
@@ -15,14 +17,8 @@ export function createLine(offsets) {
   return offsets.map(([eastM, northM]) => createPosition(eastM, northM));
 }
 
-export function createRectangleRing([westM, southM, eastM, northM]) {
-  return createLine([
-    [westM, southM],
-    [eastM, southM],
-    [eastM, northM],
-    [westM, northM],
-    [westM, southM],
-  ]);
+export function createRectangleRing(extent) {
+  return createLine(createBboxRing(extent));
 }
 
 export function createParcel(rings, accessType = 'conservationLand') {

@@ -30,6 +30,17 @@ export function getBboxArea([minLon, minLat, maxLon, maxLat]) {
   return (maxLon - minLon) * (maxLat - minLat);
 }
 
+/** Returns the closed, counterclockwise ring around `bbox`. */
+export function createBboxRing([minLon, minLat, maxLon, maxLat]) {
+  return [
+    [minLon, minLat],
+    [maxLon, minLat],
+    [maxLon, maxLat],
+    [minLon, maxLat],
+    [minLon, minLat],
+  ];
+}
+
 /** Grows `bbox` by at least `distanceM` on every side. */
 export function padBbox([minLon, minLat, maxLon, maxLat], distanceM) {
   const latitudeDelta = distanceM / METRES_PER_DEGREE;

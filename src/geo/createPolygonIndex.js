@@ -1,14 +1,10 @@
 import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 
+import { listPolygons } from './positions';
 import { buildRingTree, containsPosition, intersectsNode, visitSegments } from './ringTree';
 
 const ringsByFeature = new WeakMap();
-
-function listPolygons(geometry) {
-  if (geometry?.type === 'Polygon') return [geometry.coordinates];
-  return geometry?.type === 'MultiPolygon' ? geometry.coordinates : [];
-}
 
 /** Returns `{ tree, feature, shell }` for each ring with an area; a hole refers to its `shell`. */
 function buildRings(feature) {

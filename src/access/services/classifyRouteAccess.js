@@ -8,6 +8,7 @@ import {
   getPointAt,
   invertIntervals,
 } from '../../geo/planarSegments';
+import { interpolatePosition } from '../../geo/positions';
 import { filterAccessFeatures, listAccessTypeIds } from '../accessTypes';
 import { listRouteLegs } from './listRouteLegs';
 
@@ -71,11 +72,6 @@ function classifyLeg(leg, polygonIndex, missingBboxes) {
   return cutIntervals(crossings.concat(listEndFractions(knownIntervals.concat(farIntervals))))
     .filter(({ start, end }) => (end - start) * leg.lengthM > MIN_STRETCH_LENGTH_M)
     .map(classifyInterval);
-}
-
-function interpolatePosition({ from, to }, fraction) {
-  if (fraction === 1) return to;
-  return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
 
 /** Classifies `legs` and returns pieces `{ lineIndex, status, accessType, from, to, lengthM }`. */

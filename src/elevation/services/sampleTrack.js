@@ -1,5 +1,6 @@
 import { clamp } from '../../geo/clamp';
 import { listLines, measureDistanceM } from '../../geo/measure';
+import { interpolatePosition } from '../../geo/positions';
 import { orderLineParts } from './orderLineParts';
 
 const MIN_SPACING_M = 25;
@@ -22,9 +23,9 @@ function listSegments(geometry) {
   return segments;
 }
 
-function interpolatePosition({ from, to, startM, endM }, distM) {
+function getPositionAtDistance({ from, to, startM, endM }, distM) {
   const fraction = endM > startM ? (distM - startM) / (endM - startM) : 0;
-  return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
+  return interpolatePosition({ from, to }, fraction);
 }
 
 /**
@@ -44,7 +45,7 @@ export function sampleTrack(geometry) {
     const segment = segments[segmentIndex];
     return {
       distM,
-      coordinates: interpolatePosition(segment, distM),
+      coordinates: getPositionAtDistance(segment, distM),
       isAfterGap: segment.gapCount > previousGapCount,
     };
   });

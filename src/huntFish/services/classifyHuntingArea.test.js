@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import { padBbox } from '../../geo/bbox';
+import { createBboxRing, padBbox } from '../../geo/bbox';
 import { classifyHuntingArea } from './classifyHuntingArea';
 import { formatHuntingAreaRow, hasPermitHours } from './describeHuntingArea';
 
@@ -10,14 +10,7 @@ const moveEast = (distanceM) => [CENTER[0] + distanceM / METRES_PER_LONGITUDE_DE
 
 /** Returns a square area with sides of 2 km. */
 function createArea(id, huntingStatus, center = CENTER) {
-  const [west, south, east, north] = padBbox([...center, ...center], 1000);
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+  const ring = createBboxRing(padBbox([...center, ...center], 1000));
   const properties = { title: id, category: 'huntingArea', huntingStatus };
   return { id, properties, geometry: { type: 'Polygon', coordinates: [ring] } };
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '../../app/useApp';
+import { createBboxRing } from '../../geo/bbox';
 import MapSource from '../../map/components/MapSource';
 import { MAP_COLORS } from '../../ui/theme';
 import { isUsable } from '../services/regionStates';
@@ -22,14 +23,8 @@ const OUTLINE_LAYERS = [
   },
 ];
 
-function createOutline([minLon, minLat, maxLon, maxLat]) {
-  const coordinates = [
-    [minLon, minLat],
-    [maxLon, minLat],
-    [maxLon, maxLat],
-    [minLon, maxLat],
-    [minLon, minLat],
-  ];
+function createOutline(bbox) {
+  const coordinates = createBboxRing(bbox);
   return { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } };
 }
 

@@ -1,4 +1,5 @@
 import { clamp } from '../../geo/clamp';
+import { listPolygons } from '../../geo/positions';
 
 /** The side of a thumbnail's square coordinate system. */
 export const THUMBNAIL_SIZE = 112;
@@ -25,6 +26,6 @@ export function createSubpath(positions, project) {
   return vertices.length > 1 ? `M${vertices.join('L')}` : '';
 }
 
-export function listRings({ type, coordinates }) {
-  return type === 'Polygon' ? coordinates : coordinates.flat();
+export function listRings(geometry) {
+  return listPolygons(geometry).flat();
 }
