@@ -1,4 +1,4 @@
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 /**
  * A failed request. `reason` is `timeout`, `unreachable`, `status` (see `status`), `tooLarge` or

@@ -2,9 +2,9 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Lays buttons side by side, and wraps them when their labels do not fit. */
-export default function ButtonRow({ children, style }) {
+export default function ButtonRow({ children }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={styles.cell}>
           {child}

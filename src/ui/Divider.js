@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from './useColors';
 
-export default function Divider({ style }) {
-  return <View style={[styles.divider, { backgroundColor: useColors().border }, style]} />;
+export default function Divider() {
+  return <View style={[styles.divider, { backgroundColor: useColors().border }]} />;
 }
 
 const styles = StyleSheet.create({ divider: { height: 1 } });

@@ -7,7 +7,7 @@ import Dialog from './Dialog';
 import TextField from './TextField';
 
 /** Asks for a name and closes once `onSave(name)` resolves. A failed save keeps the typed text. */
-export default function NameDialog({ title, initialName = '', onSave, onClose, children }) {
+export default function NameDialog({ title, initialName = '', onSave, onClose }) {
   const [name, setName] = useState(initialName);
   const [error, setError] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -43,7 +43,6 @@ export default function NameDialog({ title, initialName = '', onSave, onClose, c
         onChangeText={changeName}
         onSubmitEditing={saveName}
       />
-      {children}
       <ButtonRow>
         <Button variant="secondary" label="Cancel" onPress={onClose} />
         <Button label="Save" isBusy={isSaving} onPress={saveName} />

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import Text from './Text';
 
-export default function SectionTitle({ children, style }) {
+export default function SectionTitle({ children }) {
   return (
-    <Text role="heading" variant="secondary" weight="semibold" style={[styles.title, style]}>
+    <Text role="heading" variant="secondary" weight="semibold" style={styles.title}>
       {children}
     </Text>
   );

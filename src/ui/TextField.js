@@ -5,7 +5,7 @@ import { FONTS, RADII, TOUCH_TARGET } from './theme';
 import { useColors } from './useColors';
 
 /** A labelled input with its `error` underneath. Other props go to the `TextInput`. */
-export default function TextField({ label, error, style, ...props }) {
+export default function TextField({ label, error, ...props }) {
   const colors = useColors();
   const colorStyle = {
     color: colors.text,
@@ -13,7 +13,7 @@ export default function TextField({ label, error, style, ...props }) {
     borderColor: error ? colors.danger : colors.control,
   };
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Text variant="secondary" weight="semibold">
         {label}
       </Text>

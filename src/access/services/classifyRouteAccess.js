@@ -13,7 +13,7 @@ import { filterAccessFeatures, listAccessTypeIds } from '../accessTypes';
 import { listRouteLegs } from './listRouteLegs';
 
 /** A stretch outside access land but within this distance of it is `nearEdge`. */
-export const NEAR_EDGE_DISTANCE_M = 20;
+const NEAR_EDGE_DISTANCE_M = 20;
 
 const MIN_STRETCH_LENGTH_M = 0.001;
 

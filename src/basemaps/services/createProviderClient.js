@@ -21,7 +21,7 @@ const tileJsonSchema = z.object({
 });
 
 /** The provider answered, but not with the expected document: usually a captive portal. */
-export class InvalidDocumentError extends Error {
+class InvalidDocumentError extends Error {
   constructor(url) {
     super(`GET ${url.split('?')[0]} returned an invalid document.`);
     this.name = 'InvalidDocumentError';

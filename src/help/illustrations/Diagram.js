@@ -6,10 +6,10 @@ import { FONTS, MAP_COLORS, RADII } from '../../ui/theme';
 
 const [WIDTH, HEIGHT] = [320, 180];
 
-export function DiagramLabel({ color = MAP_COLORS.ink, textAnchor = 'middle', ...props }) {
+export function DiagramLabel({ textAnchor = 'middle', ...props }) {
   return (
     <SvgText
-      fill={color}
+      fill={MAP_COLORS.ink}
       fontFamily={FONTS.semibold}
       fontSize={13}
       textAnchor={textAnchor}

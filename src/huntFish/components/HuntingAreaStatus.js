@@ -7,7 +7,7 @@ import { describeHuntingArea } from '../services/describeHuntingArea';
 import { getHuntingStatus } from '../services/huntingRules';
 
 /** Names the hunting area at a position, for the access status card. Elsewhere it is empty. */
-export default function HuntingAreaStatus({ coordinates, accuracyM, style }) {
+export default function HuntingAreaStatus({ coordinates, accuracyM }) {
   const { status, area } = useHuntingArea(coordinates, accuracyM) ?? {};
   if (!area) return null;
 
@@ -15,7 +15,7 @@ export default function HuntingAreaStatus({ coordinates, accuracyM, style }) {
   const { tone } = getHuntingStatus(area.properties);
   const textProps = { variant: 'secondary', maxFontSizeMultiplier: 1.4 };
   return (
-    <View accessible style={[styles.row, style]}>
+    <View accessible style={styles.row}>
       <Icon name="mci:target" size={18} color={tone} />
       <Text {...textProps} style={styles.text}>
         {status === 'inside' ? `In ${name}` : `Too close to the edge of ${name} to be sure`}

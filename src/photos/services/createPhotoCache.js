@@ -2,7 +2,7 @@ import SparkMD5 from 'spark-md5';
 
 import { sumByteCounts } from '../../app/sumByteCounts';
 
-export const MAX_CACHE_BYTE_COUNT = 100e6;
+const MAX_CACHE_BYTE_COUNT = 100e6;
 const CACHE_DIRECTORY = 'photos';
 
 // iOS appends ".png" to a file URL that has no extension. Decoders ignore the extension itself.

@@ -5,7 +5,7 @@ import { DownloadError, getFailureReason, isPermanent, isRateLimited } from './d
 import { waitForDuration } from './scheduling';
 
 export const MAX_CONCURRENCY = 16;
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 const DEFAULT_RATE_LIMIT_DELAY_S = 5;
 const MAX_RATE_LIMIT_DELAY_S = 120;

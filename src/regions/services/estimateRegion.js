@@ -4,7 +4,7 @@ import { countTiles, MAX_TILE_AGE_MS } from './regionTiles';
 
 export const TILE_BYTE_COUNT = 20e3;
 export const MAX_TILE_COUNT = 60000;
-export const RESERVED_BYTE_COUNT = 200e6;
+const RESERVED_BYTE_COUNT = 200e6;
 
 /** Returns the fields that decide which tiles a new region with these settings holds. */
 export function getTileCoverage({ bbox, maxZoom, basemapId }) {

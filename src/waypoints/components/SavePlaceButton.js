@@ -9,7 +9,7 @@ import { DEFAULT_WAYPOINT_ICON } from '../waypointIcons';
 import WaypointEditor from './WaypointEditor';
 
 /** Saves `coordinates` as a waypoint, or opens the waypoint that is already there. */
-export default function SavePlaceButton({ coordinates, defaultName, style }) {
+export default function SavePlaceButton({ coordinates, defaultName }) {
   const { waypoints, map, toast } = useApp();
   const position = roundPosition(coordinates);
   const savedWaypoint = useStore(waypoints.store, (state) =>
@@ -36,7 +36,6 @@ export default function SavePlaceButton({ coordinates, defaultName, style }) {
         icon={savedWaypoint ? 'bookmark' : 'bookmark-outline'}
         label={savedWaypoint ? 'Saved' : 'Save'}
         onPress={handlePress}
-        style={style}
       />
       {draftPosition && (
         <WaypointEditor
