@@ -6,26 +6,18 @@ import { iterateColumns } from '../../src/regions/services/regionTiles';
 import { createFakeFileStore, createPoint } from './createFakeFileStore';
 import { createTestServices, restartTestServices } from './createTestServices';
 import { EAST_BBOX, publishPartitionedAccess, WEST_BBOX } from './publishPartitionedAccess';
+import { waitUntil } from './waitUntil';
 
 // Node warns at 11 listeners, and each request in flight listens to the download's signal.
 setMaxListeners(64);
 
 const FILE_STORE_URL = 'https://files.test';
-const WAIT_TIMEOUT_MS = 20000;
 
 const COMMON_SETTINGS = { minZoom: 8, maxZoom: 10, basemapId: 'default' };
 
 /** Two regions that share their low-zoom tiles and one partition, and have others of their own. */
 export const WEST_REGION = { ...COMMON_SETTINGS, name: 'West', bbox: WEST_BBOX };
 export const EAST_REGION = { ...COMMON_SETTINGS, name: 'East', bbox: EAST_BBOX };
-
-export async function waitUntil(isDone) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!isDone()) {
-    if (Date.now() > deadline) throw new Error(`${isDone} was false for ${WAIT_TIMEOUT_MS} ms.`);
-    await new Promise((resolve) => setTimeout(resolve, 2));
-  }
-}
 
 /** Returns the sorted paths of the tiles that any of `regions` needs. */
 export function listExpectedTilePaths(...regions) {

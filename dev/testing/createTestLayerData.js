@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { LAYER_IDS } from '../../src/layers/layerDefinitions';
 import { createLayerData } from '../../src/layers/services/createLayerData';
+import { waitUntil } from './waitUntil';
 
 /** Builds the layer data services on test `services`, with every layer switched on. */
 export async function createTestLayerData(services, cacheOptions) {
@@ -25,9 +26,7 @@ export async function createTestLayerData(services, cacheOptions) {
   /** Shows `viewport` and resolves once no layer is loading. */
   async function showViewport(viewport) {
     await layers.setViewport(viewport);
-    while (Object.values(layers.viewStatusStore.getState()).includes('loading')) {
-      await new Promise((resolve) => setTimeout(resolve, 1));
-    }
+    await waitUntil(() => !Object.values(layers.viewStatusStore.getState()).includes('loading'));
   }
 
   return { ...layers, services, preferences, setOnline, readDrawnFeatures, showViewport };

@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 import {
   EAST_REGION,
   listExpectedTilePaths,
-  waitUntil,
   WEST_REGION,
 } from '../../dev/testing/createRegionFixture';
 import { setUpRegionTests } from '../../dev/testing/setUpRegionTests';
+import { waitUntil } from '../../dev/testing/waitUntil';
 import { MAX_CONCURRENCY } from './services/createRequestRunner';
 
 // Backoff runs 1,000 times faster here; createRequestRunner.test.js checks the real delays.

@@ -1,10 +1,7 @@
-import {
-  EAST_REGION,
-  listExpectedTilePaths,
-  waitUntil,
-} from '../../dev/testing/createRegionFixture';
+import { EAST_REGION, listExpectedTilePaths } from '../../dev/testing/createRegionFixture';
 import { publishPartitionedAccess } from '../../dev/testing/publishPartitionedAccess';
 import { setUpRegionTests } from '../../dev/testing/setUpRegionTests';
+import { waitUntil } from '../../dev/testing/waitUntil';
 import { isStale, isUsable } from './services/regionStates';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { EAST_REGION, WEST_REGION } from '../../../dev/testing/createRegionFixture';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { publishPartitionedAccess } from '../../../dev/testing/publishPartitionedAccess';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import { setUpRegionTests } from '../../../dev/testing/setUpRegionTests';
@@ -12,8 +13,6 @@ import RegionsScreen from './RegionsScreen';
 const fixture = setUpRegionTests();
 
 const renderScreen = (element, options) => renderWithApp(element, { app: fixture.app, ...options });
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function queueRegionOffline(settings = WEST_REGION) {
   fixture.app.services.network.setConnected(false);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeFileStore, createParcel } from '../../../dev/testing/createFakeFileStore';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import { createApp } from '../../app/createApp';
 import MeasureTool from './MeasureTool';
@@ -36,8 +37,6 @@ async function renderRouteList() {
   return { app, routeId };
 }
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const findText = (text) => screen.findByText(text, {}, { timeout: 10000 });
 
 describe('measure tool', () => {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import licences from '../../../assets/licences.json';
 import { createFakeFileStore, createPoint } from '../../../dev/testing/createFakeFileStore';
 import { createTestServices, restartTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import { dependencies } from '../../../package.json';
 import { createApp } from '../../app/createApp';
@@ -11,9 +12,6 @@ import SettingsScreen from './SettingsScreen';
 
 let app;
 let fileStore;
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(async () => {
   fileStore = createFakeFileStore();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices, restartTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import { createApp } from '../../app/createApp';
 import SavePlaceButton from './SavePlaceButton';
@@ -8,8 +9,6 @@ import WaypointList from './WaypointList';
 
 const COORDINATES = [176.01, -40];
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const listWaypoints = (app) => app.waypoints.store.getState().waypoints;
 
