@@ -1,3 +1,4 @@
+// Compiles src/help/articles/*.md to src/help/compiledArticles.json.
 import fs from 'node:fs';
 import path from 'node:path';
 

@@ -1,5 +1,4 @@
 // Renders the sample district in each basemap style to assets/basemaps. Needs Chromium.
-// Usage: npx tsx tools/generateBasemapThumbnails.js
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';

@@ -1,4 +1,4 @@
-// Writes the map's glyph ranges to assets/glyphs. Usage: npx tsx tools/generateGlyphs.js
+// Writes the map's glyph ranges to assets/glyphs.
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';

@@ -1,5 +1,4 @@
 // Writes the app icon, Android adaptive icon and splash image to assets/.
-// Usage: npx tsx tools/generateIcons.js
 import path from 'node:path';
 import sharp from 'sharp';
 

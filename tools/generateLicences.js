@@ -1,6 +1,5 @@
 // Writes assets/licences.json: the licence of each direct dependency and of every package that the
 // iOS or Android bundle contains, according to its source map. Run it after changing dependencies.
-// Usage: npx tsx tools/generateLicences.js
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';

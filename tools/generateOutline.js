@@ -1,5 +1,4 @@
 // Writes assets/new-zealand-outline.json from Natural Earth (public domain).
-// Usage: npx tsx tools/generateOutline.js
 import fs from 'node:fs';
 import path from 'node:path';
 import { feature } from 'topojson-client';

@@ -1,4 +1,4 @@
-// Bundled glyph files by font stack and Unicode range. tools/generateGlyphs.js writes the files.
+// Bundled glyph files by font stack and Unicode range. `npm run generate:glyphs` writes them.
 export const GLYPH_ASSETS = {
   'Inter Regular': {
     '0-255': require('../../assets/glyphs/inter_regular_0_255.pbf'),

@@ -68,7 +68,7 @@ test('credits a layer with the attribution and licence of the manifest', async (
   expect(screen.getByText('CC0 1.0')).toBeOnTheScreen();
 });
 
-test('assets/licences.json (from tools/generateLicences.js) names every dependency', () => {
+test('assets/licences.json names every dependency (run `npm run generate:licences`)', () => {
   const listedNames = licences.packages.map((item) => item.name);
 
   expect(Object.keys(dependencies).filter((name) => !listedNames.includes(name))).toEqual([]);
