@@ -23,7 +23,9 @@ function listReferencedFields({ idField, coordinateFields = [], exclude, fields 
 }
 
 function formatReport({ file, readCount, writtenCount, skippedRowsByReason }) {
-  const counts = [readCount, writtenCount, readCount - writtenCount].map((n) => formatNumber(n));
+  const counts = [readCount, writtenCount, readCount - writtenCount].map((count) =>
+    formatNumber(count),
+  );
   const reasonLines = Object.entries(skippedRowsByReason).map(([reason, rowNumbers]) => {
     const rows = rowNumbers.slice(0, LOGGED_ROW_COUNT).join(', ');
     const ellipsis = rowNumbers.length > LOGGED_ROW_COUNT ? ', …' : '';

@@ -74,7 +74,8 @@ function parseNztm(text, { hasNztmLabel }) {
 /** Adds degrees, minutes and seconds. Returns `NaN` unless only the last has a fraction. */
 function sumSexagesimal(partTexts) {
   const parts = partTexts.filter(Boolean).map(Number);
-  const isValid = parts.slice(0, -1).every(Number.isInteger) && parts.slice(1).every((n) => n < 60);
+  const isValid =
+    parts.slice(0, -1).every(Number.isInteger) && parts.slice(1).every((part) => part < 60);
   return isValid ? parts.reduce((total, part, index) => total + part / 60 ** index, 0) : NaN;
 }
 

@@ -33,7 +33,9 @@ test('adds no distance for a gap between parts', () => {
 test('marks only the first sample after a gap', () => {
   const samples = sampleTrack(createTrack(createLine(-40, -40.01), createLine(-40.1, -40.11)));
 
-  const markedLatitudes = samples.filter((s) => s.isAfterGap).map((s) => s.coordinates[1]);
+  const markedLatitudes = samples
+    .filter((sample) => sample.isAfterGap)
+    .map((sample) => sample.coordinates[1]);
 
   expect(markedLatitudes).toEqual([expect.closeTo(-40.1, 3)]);
 });

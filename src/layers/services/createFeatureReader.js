@@ -48,7 +48,11 @@ function listLevelsByDetail(versions) {
         levelIndex,
       })),
     )
-    .sort((a, b) => a.levelIndex - b.levelIndex || b.layerVersion.version - a.layerVersion.version);
+    .sort(
+      (first, second) =>
+        first.levelIndex - second.levelIndex ||
+        second.layerVersion.version - first.layerVersion.version,
+    );
 }
 
 /** Returns the rows of `parts` in the best level that has any, with that level's index. */
