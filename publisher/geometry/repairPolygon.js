@@ -8,12 +8,12 @@ const convertToUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
 const listChildren = (node) => Array.from({ length: node.count }, (_, index) => node.child(index));
 
 /** Flattens a Clipper tree to polygons; an island inside a hole is a polygon of its own. */
-function listPolygons(parentNode, convertToRing) {
+function listTreePolygons(parentNode, convertToRing) {
   return listChildren(parentNode).flatMap((shellNode) => {
     const holeNodes = listChildren(shellNode);
     return [
       [shellNode, ...holeNodes].map((node) => convertToRing(node.polygon)),
-      ...holeNodes.flatMap((holeNode) => listPolygons(holeNode, convertToRing)),
+      ...holeNodes.flatMap((holeNode) => listTreePolygons(holeNode, convertToRing)),
     ];
   });
 }
@@ -40,5 +40,5 @@ export function repairPolygon(rings) {
   const mergedHolePaths = holePaths.length > 0 ? union(orientedHolePaths, FillRule.NonZero) : null;
   const tree = new PolyTree64();
   booleanOpWithPolyTree(ClipType.Difference, [shellPath], mergedHolePaths, tree, FillRule.EvenOdd);
-  return listPolygons(tree, convertToRing);
+  return listTreePolygons(tree, convertToRing);
 }

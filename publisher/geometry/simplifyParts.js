@@ -17,21 +17,21 @@ function simplifyPositions(positions, toleranceM) {
   return simplify(points, toleranceM, true).map(({ position }) => position);
 }
 
-function roundPosition(position, decimalCount) {
+function roundToDecimals(position, decimalCount) {
   const scale = 10 ** decimalCount;
   return position.map((degrees) => Math.round(degrees * scale) / scale);
 }
 
 function simplifyLine(positions, { toleranceM, decimalCount }) {
   return simplifyPositions(positions, toleranceM).map((position) =>
-    roundPosition(position, decimalCount),
+    roundToDecimals(position, decimalCount),
   );
 }
 
 const hasLength = (line) => line.some(([x, y]) => x !== line[0][0] || y !== line[0][1]);
 
 const PART_SIMPLIFIERS = {
-  point: (position, { decimalCount }) => [roundPosition(position, decimalCount)],
+  point: (position, { decimalCount }) => [roundToDecimals(position, decimalCount)],
   line: (line, precision) => [simplifyLine(line, precision)].filter(hasLength),
   polygon: (rings, precision) => repairPolygon(rings.map((ring) => simplifyLine(ring, precision))),
 };

@@ -56,7 +56,7 @@ function createLayers(visibility) {
   ];
 }
 
-function createCollection(points) {
+function createPointCollection(points) {
   const features = points.map(({ id, geometry, properties: { title, category } }) => ({
     type: 'Feature',
     geometry,
@@ -93,7 +93,7 @@ export default function HuntFishPointLayers() {
   // Clusters form before a layer's filter applies, so the filter must act on the source's data.
   const isFiltered = useIsHuntFishFiltered();
   const { points } = useFilteredPoints({ isEnabled: isFiltered });
-  const filteredData = useMemo(() => createCollection(points), [points]);
+  const filteredData = useMemo(() => createPointCollection(points), [points]);
   useFeaturePressTarget('huntFish', MARKER_LAYER_IDS);
   useClusterPressTarget();
   return (

@@ -1,7 +1,7 @@
 import { measureLineLengthM } from '../../geo/measure';
 import { convertToGeometry } from './routeGeometry';
 
-function createCollection(lines, positions) {
+function createShapeCollection(lines, positions) {
   const geometries = [
     { type: 'MultiLineString', coordinates: lines.filter((line) => line.length > 1) },
     { type: 'MultiPoint', coordinates: positions },
@@ -36,13 +36,16 @@ export function createShapeFeatures(shape, handleIndexes, dragIndex) {
   const handlePositions = handleIndexes
     .filter((index) => index !== dragIndex)
     .map((index) => shape.vertices[index]);
-  return createCollection(listStationaryLines(shape, dragIndex), handlePositions);
+  return createShapeCollection(listStationaryLines(shape, dragIndex), handlePositions);
 }
 
 /** Returns the GeoJSON of the dragged vertex and its segments: all that one drag frame redraws. */
 export function createDragFeatures(shape, drag) {
-  if (!drag) return createCollection([], []);
-  return createCollection([getAdjacentLine(shape, drag.index, drag.position)], [drag.position]);
+  if (!drag) return createShapeCollection([], []);
+  return createShapeCollection(
+    [getAdjacentLine(shape, drag.index, drag.position)],
+    [drag.position],
+  );
 }
 
 /** Returns how much longer `drag` makes `shape`. */

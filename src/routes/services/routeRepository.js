@@ -1,6 +1,6 @@
 // Every function takes the user database, or the runner of one of its transactions.
 
-function convertRow(row) {
+function parseRouteRow(row) {
   return {
     id: row.id,
     name: row.name,
@@ -20,7 +20,7 @@ function convertRow(row) {
 /** Returns every route without its `lines`, newest first. */
 export async function selectRoutes(database) {
   const rows = await database.getAll('SELECT * FROM routes ORDER BY created_at DESC, rowid');
-  return rows.map(convertRow);
+  return rows.map(parseRouteRow);
 }
 
 /** Returns the `lines` of a route, or `null` when `routeId` is not stored. */

@@ -26,7 +26,7 @@ function describeCategory(layerId, category) {
   return style ? { kind: style.label, markerId: category } : { kind: name, icon, color };
 }
 
-function describeFeature({ layerId, category, isClosed }) {
+function describeFeatureResult({ layerId, category, isClosed }) {
   const description = describeCategory(layerId, category);
   if (!isClosed) return description;
   const closedMarkerId = `${category}-closed`;
@@ -51,7 +51,7 @@ function describeCoordinates({ coordinates }) {
 }
 
 const DESCRIBE_BY_TYPE = {
-  feature: describeFeature,
+  feature: describeFeatureResult,
   placeName: describePlaceName,
   coordinates: describeCoordinates,
   route: () => ({ kind: 'Your route', icon: 'mci:vector-polyline' }),

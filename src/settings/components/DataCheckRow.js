@@ -16,7 +16,7 @@ function describeLastCheck({ isSynchronizing, lastManifestAt }) {
   return `Last checked ${formatDate(lastManifestAt, { hasYear })}, ${time}`;
 }
 
-function describeResult({ fileStoreFault, failedLayerIds }) {
+function describeCheckResult({ fileStoreFault, failedLayerIds }) {
   if (fileStoreFault) return 'Couldn’t check for new data. Try again later.';
   if (failedLayerIds.length > 0) return 'Some layers couldn’t be updated. Try again later.';
   return 'Your layers are up to date.';
@@ -35,7 +35,7 @@ export default function DataCheckRow() {
       return;
     }
     await layers.synchronize();
-    toast.show(describeResult(layers.store.getState()));
+    toast.show(describeCheckResult(layers.store.getState()));
   }
 
   return (

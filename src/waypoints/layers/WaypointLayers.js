@@ -23,7 +23,7 @@ function createLayers(selectedId) {
   return [{ id: LAYER_ID, type: 'symbol', slot: 'markers', layout }];
 }
 
-function createCollection(waypoints) {
+function createWaypointCollection(waypoints) {
   const features = waypoints.map(({ id, icon, coordinates }) => ({
     type: 'Feature',
     properties: { waypointId: id, markerId: getWaypointMarkerId(icon) },
@@ -36,7 +36,7 @@ export default function WaypointLayers() {
   const { waypoints, map } = useApp();
   const savedWaypoints = useStore(waypoints.store, (state) => state.waypoints);
   const selectedId = useMapState((state) => state.sheet?.params.waypointId ?? '');
-  const data = useMemo(() => createCollection(savedWaypoints), [savedWaypoints]);
+  const data = useMemo(() => createWaypointCollection(savedWaypoints), [savedWaypoints]);
   const layers = useMemo(() => createLayers(selectedId), [selectedId]);
 
   const getCandidates = useCallback(
