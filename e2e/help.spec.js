@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
 
 test('Help searches, follows a link and returns on a fresh install with no network', async ({
   page,
@@ -6,7 +7,7 @@ test('Help searches, follows a link and returns on a fresh install with no netwo
 }) => {
   await phone.goOffline();
   await phone.open({ shouldWaitForMap: false });
-  await page.getByRole('tab', { name: 'Help' }).click();
+  await openTab(page, 'Help');
 
   await page.getByRole('searchbox', { name: 'Search help' }).fill('paper road');
   await page.getByRole('button', { name: /^Legal and unformed roads/ }).click();
@@ -24,7 +25,7 @@ test('the live position is one tap from the emergency article', async ({ page, p
   await phone.configureLocation({ status: 'granted' });
   await phone.setPosition([171.329, -43.601]);
   await phone.open({ shouldWaitForMap: false });
-  await page.getByRole('tab', { name: 'Help' }).click();
+  await openTab(page, 'Help');
   await page.getByRole('button', { name: /^In an emergency/ }).click();
 
   await page.getByRole('button', { name: 'Show my position' }).click();

@@ -1,5 +1,6 @@
 import { LANDMARKS } from '../dev/sampleDistrict/landmarks';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
 
 const countFeatures = async (phone, layerPattern) =>
   (await phone.map.getRenderedFeatures(layerPattern)).length;
@@ -15,7 +16,7 @@ test('acceptance check 1: a fresh install shows the Default basemap, access at 4
   expect(phone.requests.some(({ url }) => url.includes('/styles/topolite-v2.json'))).toBe(true);
   const features = await phone.map.getRenderedFeatures(/./);
   expect(features.map(({ sourceId }) => sourceId)).toContain('LINZ Basemaps');
-  await page.getByRole('tab', { name: 'Regions' }).click();
+  await openTab(page, 'Regions');
   await expect(page.getByText('Download an area to use maps without signal.')).toBeVisible();
 });
 

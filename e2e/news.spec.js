@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+import { openTab } from './support/openTab';
 
 test('acceptance check 12: cached news shows offline with "Showing saved news"', async ({
   page,

@@ -2,6 +2,7 @@ import { LANDMARKS } from '../dev/sampleDistrict/landmarks';
 import { convertToNztm } from '../src/geo/nztm';
 import { downloadRegion } from './support/downloadRegion';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
 import { drawRoute, pressButton, saveRoute } from './support/routeSteps';
 
 const POSITION = LANDMARKS.conservationLand.coordinates;
@@ -28,8 +29,6 @@ const PROVIDER_PATTERNS = [
   /^\/v1\/tiles\/[\w-]+\/WebMercatorQuad\/tile\.json\?api=sample-key$/,
   /^\/v1\/tiles\/[\w-]+\/WebMercatorQuad(\/\d+){3}\.\w+\?(pipeline=terrain-rgb&)?api=sample-key$/,
 ];
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function locateAndSaveHut({ page }) {
   await page.getByRole('button', { name: 'Locate' }).click();

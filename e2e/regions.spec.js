@@ -2,11 +2,11 @@ import { LANDMARKS } from '../dev/sampleDistrict/landmarks';
 import {
   downloadRegion,
   openRegionArea,
-  openRegionsTab,
   startRegionDownload,
   waitForRegionsReady,
 } from './support/downloadRegion';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
 
 const TILE_URL_PATTERN = /\d+\/\d+\/\d+\.pbf/;
 const HUT_CAMERA = { center: LANDMARKS.hut.coordinates, zoom: 13 };
@@ -125,7 +125,7 @@ test('an imagery region replaces a basemap that is not stored', async ({ page, p
   await startRegionDownload(page, { ...SMALL_REGION, basemap: 'Imagery' });
   await waitForRegionsReady(page);
   await phone.goOffline();
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
 
   await page.getByRole('button', { name: /^Waitītoki Valley, Ready offline/ }).click();
 

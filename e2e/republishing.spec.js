@@ -5,6 +5,7 @@ import { startStandInServers } from '../dev/servers/startStandInServers';
 import { createCollection, createParcel, createPoint } from '../dev/testing/createFakeFileStore';
 import { runPublisher } from '../dev/testing/runPublisher';
 import { test as baseTest, expect } from './support/fixtures';
+import { openTab } from './support/openTab';
 
 const CAMERA = { center: [176.01, -39.99], zoom: 13 };
 const ALERT = {
@@ -69,7 +70,7 @@ test('after one hut changes and an alert is added, the app fetches only what cha
 
   await expect.poll(listHutTitles).toEqual(['New Hut']);
   expect(await phone.map.getRenderedFeatures('access-fill')).not.toEqual([]);
-  await page.getByRole('tab', { name: 'News, 1 unread' }).click();
+  await openTab(page, 'News, 1 unread');
   await expect(page.getByText(ALERT.title)).toBeVisible();
   const { layers, searchIndex } = fileStore.readJson('manifest.json');
   const hutsUrl = layers.find((layer) => layer.id === 'huts').url;

@@ -1,6 +1,7 @@
 import { createLandmark, LANDMARKS } from '../dev/sampleDistrict/landmarks';
 import { downloadRegion } from './support/downloadRegion';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
 import { chooseFile, drawRoute, pressButton, saveRoute } from './support/routeSteps';
 
 const ONE_KILOMETRE_DEG = 1000 / 111195;
@@ -58,8 +59,8 @@ test('keeps an unsaved shape over a tab change and a restart', async ({ page, ph
   await drawRoute({ page, phone }, [START, ONE_KILOMETRE_NORTH, corner, START]);
   const summary = await page.getByText(/ ha · 3 points$/).textContent();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Settings');
+  await openTab(page, 'Map');
   await expect(page.getByText(summary)).toBeVisible();
 
   await phone.restart();

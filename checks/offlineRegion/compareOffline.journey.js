@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { downloadRegion, openRegionsTab } from '../../e2e/support/downloadRegion';
+import { downloadRegion } from '../../e2e/support/downloadRegion';
 import { expect, test } from '../../e2e/support/fixtures';
+import { openTab } from '../../e2e/support/openTab';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SUNRISE_HUT = [176.167862, -39.78759];
@@ -82,7 +83,7 @@ test('offline views match online views', async ({ page, phone, servers }) => {
   await page.context().route(`${process.env.PROVIDER_URL}/**`, (route) => route.abort());
   const offlineImages = await captureViews(page, phone, bbox, 'offline');
 
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'ruahine-regions.png') });
   await deleteFirstRegion(page);
   await deleteFirstRegion(page);

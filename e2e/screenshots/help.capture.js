@@ -1,5 +1,6 @@
 import { getHelpArticle } from '../../src/help/helpArticles';
 import { test } from '../support/fixtures';
+import { openTab } from '../support/openTab';
 
 const ILLUSTRATED_ARTICLE_IDS = [
   'emergency',
@@ -16,7 +17,7 @@ const ILLUSTRATED_ARTICLE_IDS = [
 test('Help', async ({ page, phone, captureScreen }) => {
   await phone.goOffline();
   await phone.open({ shouldWaitForMap: false });
-  await page.getByRole('tab', { name: 'Help' }).click();
+  await openTab(page, 'Help');
   await captureScreen('help');
   for (const articleId of ILLUSTRATED_ARTICLE_IDS) {
     const { title, summary } = getHelpArticle(articleId);

@@ -1,10 +1,7 @@
 import { createLandmark, LANDMARKS } from '../../dev/sampleDistrict/landmarks';
-import {
-  openRegionsTab,
-  startRegionDownload,
-  waitForRegionsReady,
-} from '../support/downloadRegion';
+import { startRegionDownload, waitForRegionsReady } from '../support/downloadRegion';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/openTab';
 import { openPopUp } from '../support/popUps';
 import { drawRoute, pressButton } from '../support/routeSteps';
 
@@ -25,7 +22,7 @@ test('map pictures', async ({ page, phone, captureScreen }) => {
   await captureScreen('manual-layers');
   await openPopUp(page, phone, LANDMARKS.huntFishPoint);
   await captureScreen('manual-hunting');
-  await page.getByRole('tab', { name: 'Help' }).click();
+  await openTab(page, 'Help');
   await captureScreen('manual-help');
 });
 
@@ -51,7 +48,7 @@ test('regions picture', async ({ page, phone, servers, captureScreen }) => {
   }
   servers.mapSource.setFault({ type: 'delay', delayMs: 8000, urlPattern: /\.pbf/, skipCount: 200 });
   await startRegionDownload(page, { catalogueName: 'Pūkohu Range' });
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await expect(page.getByText(/^Downloading [3-9]\d%/)).toBeVisible();
   await captureScreen('manual-regions');
 });

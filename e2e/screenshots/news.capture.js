@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures';
-
-const openNews = (page) => page.getByRole('tab', { name: 'News' }).click();
+import { openTab } from '../support/openTab';
 
 test('news', async ({ page, phone, captureScreen }) => {
   await phone.open();
-  await openNews(page);
+  await openTab(page, 'News');
   await captureScreen('news');
   await phone.goOffline();
   await captureScreen('news-offline');
@@ -13,7 +12,7 @@ test('news', async ({ page, phone, captureScreen }) => {
 test('news without items', async ({ page, phone, servers, captureScreen }) => {
   servers.fileStore.setFile('news.json', null);
   await phone.open();
-  await openNews(page);
+  await openTab(page, 'News');
   await captureScreen('news-failed');
   servers.fileStore.setFile('news.json', { items: [] });
   await page.getByRole('button', { name: 'Try again' }).click();

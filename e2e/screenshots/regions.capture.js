@@ -1,11 +1,11 @@
 import { getTilesetDirectory } from '../../src/basemaps/tilesets';
 import {
   openRegionArea,
-  openRegionsTab,
   startRegionDownload,
   waitForRegionsReady,
 } from '../support/downloadRegion';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/openTab';
 
 const TILE_URL_PATTERN = /\d+\/\d+\/\d+\.(pbf|webp)/;
 
@@ -13,7 +13,7 @@ const pressButton = (page, name) => page.getByRole('button', { name }).first().c
 
 test('adding a region', async ({ page, phone, captureScreen }) => {
   await phone.open();
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await captureScreen('regions-empty');
   await pressButton(page, 'Add region');
   await captureScreen('regions-add');
@@ -33,7 +33,7 @@ test('adding a region', async ({ page, phone, captureScreen }) => {
 test('adding a region before any connection', async ({ page, phone, captureScreen }) => {
   await phone.goOffline();
   await phone.open();
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await pressButton(page, 'Add region');
   await captureScreen('regions-add-offline');
 });
@@ -41,7 +41,7 @@ test('adding a region before any connection', async ({ page, phone, captureScree
 test('the catalogue before the first manifest', async ({ page, phone, servers, captureScreen }) => {
   servers.fileStore.setFault({ type: 'hang' });
   await phone.open({ shouldWaitForMap: false });
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await pressButton(page, 'Add region');
   await captureScreen('regions-add-loading');
   await page.getByText('The list couldn’t be loaded.').waitFor({ timeout: 60000 });
@@ -56,7 +56,7 @@ test('a repair that is rate-limited', async ({ page, phone, servers, captureScre
   const fault = { type: 'status', status: 429, urlPattern: TILE_URL_PATTERN, skipCount: 60 };
   servers.mapSource.setFault(fault);
   await phone.restart({ shouldWaitForMap: false });
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await expect(page.getByText(/^Repairing .* Service is busy/)).toBeVisible();
   await captureScreen('regions-repairing');
 });

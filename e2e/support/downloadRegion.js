@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-export const openRegionsTab = (page) => page.getByRole('tab', { name: 'Regions' }).click();
+import { openTab } from './openTab';
 
 /** Opens the area screen on the catalogue's `catalogueName`, or else on the current map view. */
 export async function openRegionArea(page, catalogueName) {
-  await openRegionsTab(page);
+  await openTab(page, 'Regions');
   await page.getByRole('button', { name: 'Add region' }).click();
   await page.getByRole('button', { name: catalogueName ?? 'Choose an area on the map' }).click();
   await expect(page.getByRole('slider', { name: 'North-west corner' })).toBeVisible();
@@ -34,5 +34,5 @@ export async function waitForRegionsReady(page) {
 export async function downloadRegion(page, options) {
   await startRegionDownload(page, options);
   await waitForRegionsReady(page);
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
 }

@@ -1,0 +1,3 @@
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
