@@ -45,6 +45,14 @@ describe('storeRegionData', () => {
     expect(await listDetailTitles(EAST_BBOX)).toEqual(['east 1']);
   });
 
+  test('includes the generalised level that a zoomed-out view of the bbox shows', async () => {
+    const nearbyBbox = [174.4, -40, 174.5, -39.9];
+
+    const { byteCount } = await layers.storeRegionData('region', nearbyBbox);
+
+    expect(byteCount).toBe(partitions.generalised.byteCount);
+  });
+
   test('reports progress up to the total', async () => {
     const onProgress = jest.fn();
 

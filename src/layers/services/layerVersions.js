@@ -1,4 +1,8 @@
-import { intersectsBbox } from '../../geo/bbox';
+import { intersectsBbox, padBbox } from '../../geo/bbox';
+import { getMetresPerPoint } from '../../geo/tiles';
+
+// Over half a phone's height, so that a viewport centred on a region's edge has no gap.
+const GENERALISED_MARGIN_POINTS = 512;
 
 /**
  * Describes one version of a layer from its manifest `entry` and its partition index.
@@ -64,9 +68,24 @@ export function listClaimedVersions({ versions }, claim) {
   return versions.filter(({ layerId, version }) => claim.layerVersions[layerId] === version);
 }
 
-/** Returns the partitions of every level that a region's `claim` protects. */
+function padToViewport(bbox, zoom) {
+  return padBbox(bbox, GENERALISED_MARGIN_POINTS * getMetresPerPoint(bbox[1], zoom));
+}
+
+/**
+ * Returns the partitions that a region's `claim` protects: full detail within its bbox, and each
+ * generalised level as far around it as a viewport at that level's zoom reaches.
+ */
 export function listClaimedPartitions(contents, claim) {
-  return listClaimedVersions(contents, claim).flatMap((layerVersion) =>
-    filterByBbox(layerVersion.partitions, claim.bbox),
-  );
+  return listClaimedVersions(contents, claim).flatMap(({ levels, partitions }) => {
+    const bboxByMinZoom = new Map(
+      levels.map(({ minZoom }, levelIndex) => [
+        minZoom,
+        levelIndex === 0 ? claim.bbox : padToViewport(claim.bbox, minZoom),
+      ]),
+    );
+    return partitions.filter(({ bbox, minZoom }) =>
+      intersectsBbox(bbox, bboxByMinZoom.get(minZoom)),
+    );
+  });
 }
