@@ -13,7 +13,7 @@ const listDrawnValues = async (phone, layerPattern, name) =>
   (await phone.map.getRenderedFeatures(layerPattern)).map(({ properties }) => properties[name]);
 
 /** Downloads the valley without viewing it, then restarts offline with the user at `position`. */
-async function travelOffline(page, phone, position) {
+async function restartOfflineAt(page, phone, position) {
   await phone.open({ camera: { center: position, zoom: 5 } });
   await downloadRegion(page, { catalogueName: 'Waitītoki Valley', detail: 'Overview' });
   await phone.goOffline();
@@ -30,7 +30,7 @@ async function openList(page) {
 }
 
 test('a hunter finds the block, its rules and a way in with no signal', async ({ page, phone }) => {
-  await travelOffline(page, phone, permittedHuntingArea.coordinates);
+  await restartOfflineAt(page, phone, permittedHuntingArea.coordinates);
   await expect(page.getByTestId('access-status-card')).toContainText(
     `In ${permittedHuntingArea.title} · Hunting permit needed`,
   );
@@ -59,7 +59,7 @@ test('an angler finds the nearest trout water and shares it with no signal', asy
   page,
   phone,
 }) => {
-  await travelOffline(page, phone, LANDMARKS.noAccess.coordinates);
+  await restartOfflineAt(page, phone, LANDMARKS.noAccess.coordinates);
 
   await openList(page);
   await page.getByRole('radio', { name: 'Fishing' }).click();

@@ -4,7 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { createRecordingDevice } from '../standIns/createRecordingDevice';
 
 function captureView(viewRef) {
-  // html2canvas blurs the CSS background that `Image` draws, but not its transparent <img> twin.
+  // html2canvas blurs the CSS background that `Image` draws, but not its transparent <img> copy.
   viewRef.current.querySelectorAll('img').forEach((image) => {
     Object.assign(image.style, { opacity: 1, zIndex: 0 });
   });

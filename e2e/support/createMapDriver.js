@@ -2,18 +2,18 @@ const IDLE_OPTIONS = { pollCount: 10, pollIntervalMs: 50, timeoutMs: 60000 };
 const LONG_PRESS_MS = 800;
 
 // Runs in the page. It counts polls, not time, because a long task on the main thread is not idle.
-async function waitForQuietMap({ pollCount, pollIntervalMs, timeoutMs }) {
+async function waitForIdleMap({ pollCount, pollIntervalMs, timeoutMs }) {
   const { activity, map: mapService } = window.preview;
   const deadline = Date.now() + timeoutMs;
-  let quietPollCount = 0;
-  while (quietPollCount < pollCount) {
+  let idlePollCount = 0;
+  while (idlePollCount < pollCount) {
     if (Date.now() > deadline) throw new Error(`The map was not idle within ${timeoutMs} ms.`);
     const startedAt = Date.now();
     await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
     const map = mapService.getInstance();
-    const isQuiet = map?.loaded() && !map.isMoving() && activity.getLastActiveAt() < startedAt;
-    quietPollCount = isQuiet ? quietPollCount + 1 : 0;
+    const isIdle = map?.loaded() && !map.isMoving() && activity.getLastActiveAt() < startedAt;
+    idlePollCount = isIdle ? idlePollCount + 1 : 0;
   }
 }
 
@@ -34,7 +34,7 @@ function queryRenderedFeatures(layerPattern) {
 
 /** Drives and inspects the map that is on screen. Positions are `[longitude, latitude]`. */
 export function createMapDriver(page) {
-  const waitForIdle = () => page.evaluate(waitForQuietMap, IDLE_OPTIONS);
+  const waitForIdle = () => page.evaluate(waitForIdleMap, IDLE_OPTIONS);
 
   const getPagePoint = (coordinates) =>
     page.evaluate((position) => {

@@ -49,13 +49,13 @@ export function listSearchEntries(records, layerId) {
 function mergeEntries(entries) {
   const entriesByKey = new Map();
   for (const entry of entries.filter(({ key }) => key)) {
-    const namesakes = entriesByKey.get(entry.key) ?? [];
-    const isMerged = namesakes.some(
+    const sameKeyEntries = entriesByKey.get(entry.key) ?? [];
+    const isMerged = sameKeyEntries.some(
       ({ layerId, coordinates, mergeDistanceM }) =>
         (entry.layerId === layerId || entry.layerId === null) &&
         measureDistanceM(coordinates, entry.coordinates) <= mergeDistanceM,
     );
-    if (!isMerged) entriesByKey.set(entry.key, [...namesakes, entry]);
+    if (!isMerged) entriesByKey.set(entry.key, [...sameKeyEntries, entry]);
   }
   return [...entriesByKey.keys()].sort().flatMap((key) => entriesByKey.get(key));
 }

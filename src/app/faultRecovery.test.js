@@ -44,7 +44,7 @@ function killAfterWrite(sqlite, writeCount) {
 }
 
 /** Kills `operation(services)` after each of its writes in turn, and yields the next launch. */
-async function* iterateKills(operation) {
+async function* iterateInterruptedRuns(operation) {
   for (let writeCount = 1; ; writeCount += 1) {
     const killedServices = restartTestServices(services);
     const isKilled = await Promise.race([
@@ -108,7 +108,7 @@ describe('a kill after any write', () => {
     publishPartitionedAccess(fileStore, { version: 2 });
     const storedTitles = new Set();
 
-    for await (const nextServices of iterateKills(updateLayerData)) {
+    for await (const nextServices of iterateInterruptedRuns(updateLayerData)) {
       nextServices.network.setConnected(false);
       const app = await createApp(nextServices);
       const { features } = await app.layers.queryDetail('publicAccess', WEST_BBOX);
@@ -128,7 +128,7 @@ describe('a kill after any write', () => {
     const migrateDatabase = ({ sqlite }) =>
       openMigratedDatabase(sqlite, USER_DATABASE_NAME, [...USER_MIGRATIONS, rebuildWaypoints]);
 
-    for await (const nextServices of iterateKills(migrateDatabase)) {
+    for await (const nextServices of iterateInterruptedRuns(migrateDatabase)) {
       const database = await migrateDatabase(nextServices);
 
       expect(await database.getAll('SELECT name FROM waypoints ORDER BY name')).toEqual([

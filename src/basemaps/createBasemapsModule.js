@@ -62,7 +62,7 @@ export async function createBasemapsModule({ services, connectivity }) {
     if (hasRecovered) loadStyle();
   }
 
-  function contactProvider() {
+  function reconnectProvider() {
     monitor.cancelProbe();
     status.setState({ providerStatus: 'unknown', hasLoadError: false });
     if (!isOnline()) return;
@@ -95,7 +95,7 @@ export async function createBasemapsModule({ services, connectivity }) {
 
     retryBasemap() {
       status.setState(({ reloadCount }) => ({ reloadCount: reloadCount + 1 }));
-      contactProvider();
+      reconnectProvider();
     },
 
     /** Stores every offline style of the tileset with its sprite, and describes its tiles. */
@@ -113,9 +113,9 @@ export async function createBasemapsModule({ services, connectivity }) {
     },
 
     start() {
-      contactProvider();
+      reconnectProvider();
       const unsubscribe = connectivity.store.subscribe((state, previousState) => {
-        if (state.isOnline !== previousState.isOnline) contactProvider();
+        if (state.isOnline !== previousState.isOnline) reconnectProvider();
       });
       return () => {
         unsubscribe();

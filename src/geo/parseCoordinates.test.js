@@ -7,9 +7,12 @@ import { diagnoseCoordinates, parseCoordinates } from './parseCoordinates';
 const SEED = { seed: 8 };
 const POSITION = [176.0416, -39.8955];
 
-const degreesArbitrary = (min, max) =>
+const createDegreesArbitrary = (min, max) =>
   fc.integer({ min: min * 1e6, max: max * 1e6 }).map((microdegrees) => microdegrees / 1e6);
-const mainlandArbitrary = fc.tuple(degreesArbitrary(168, 178), degreesArbitrary(-46, -35));
+const mainlandArbitrary = fc.tuple(
+  createDegreesArbitrary(168, 178),
+  createDegreesArbitrary(-46, -35),
+);
 
 test.each([
   ['latitude first', '-39.8955, 176.0416'],

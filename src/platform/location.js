@@ -16,11 +16,11 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-function toPermission({ status, ios, android }) {
+function convertToPermission({ status, ios, android }) {
   return { status, isApproximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' };
 }
 
-function toFix({ coords, timestamp }) {
+function convertToFix({ coords, timestamp }) {
   return {
     coordinates: [coords.longitude, coords.latitude],
     accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
@@ -30,13 +30,13 @@ function toFix({ coords, timestamp }) {
 
 /** The `location` service. It uses foreground permission only. */
 export const location = {
-  getPermission: async () => toPermission(await getForegroundPermissionsAsync()),
-  requestPermission: async () => toPermission(await requestForegroundPermissionsAsync()),
+  getPermission: async () => convertToPermission(await getForegroundPermissionsAsync()),
+  requestPermission: async () => convertToPermission(await requestForegroundPermissionsAsync()),
   hasServicesEnabled: () => hasServicesEnabledAsync(),
   async watchPosition(listener, onError) {
     const subscription = await watchPositionAsync(
       WATCH_OPTIONS,
-      (position) => listener(toFix(position)),
+      (position) => listener(convertToFix(position)),
       (reason) => onError?.(new Error(reason)),
     );
     return () => subscription.remove();

@@ -29,14 +29,14 @@ function describeMountedStyle({ basemapId, storedMaxZoom, status }, key) {
   const maxZooms = status.storedAreas
     .filter((area) => area.tilesetId === tilesetId)
     .map((area) => area.maxZoom);
-  // Twins are added for regions out of view too, so that panning into one needs no remount.
-  const hasTwins = providerStyle && !onlineOnly && maxZooms.length > 0;
+  // Stored layers are added for regions out of view too, so panning into one needs no remount.
+  const hasStoredLayers = providerStyle && !onlineOnly && maxZooms.length > 0;
   return {
     key,
     basemapId,
     providerStyle,
     reloadCount: status.reloadCount,
-    storedMaxZoom: hasTwins ? (storedMaxZoom ?? Math.max(...maxZooms)) : null,
+    storedMaxZoom: hasStoredLayers ? (storedMaxZoom ?? Math.max(...maxZooms)) : null,
   };
 }
 

@@ -35,28 +35,32 @@ function applyBundledFont(layer) {
   return { ...layer, layout: { ...layer.layout, 'text-font': font } };
 }
 
-/** Gives each layer of the style's one tile source a twin that reads the stored tiles. */
-function addStoredTwins({ sources, layers }, tileTemplate, storedMaxZoom) {
+/** Gives each layer of the style's one tile source a copy that reads the stored tiles. */
+function addStoredLayers({ sources, layers }, tileTemplate, storedMaxZoom) {
   const [providerSource] = Object.values(sources);
   const storedSource = { ...providerSource, tiles: [tileTemplate], maxzoom: storedMaxZoom };
-  const createTwin = (layer) => ({ ...layer, id: `${layer.id}-stored`, source: STORED_SOURCE_ID });
+  const createStoredLayer = (layer) => ({
+    ...layer,
+    id: `${layer.id}-stored`,
+    source: STORED_SOURCE_ID,
+  });
   return {
     sources: { ...sources, [STORED_SOURCE_ID]: storedSource },
-    layers: layers.flatMap((layer) => (layer.source ? [layer, createTwin(layer)] : [layer])),
+    layers: layers.flatMap((layer) => (layer.source ? [layer, createStoredLayer(layer)] : [layer])),
   };
 }
 
 /**
  * Builds the style that the map loads: sea, the country's outline, the provider's layers, and an
  * anchor for each overlay slot, with labels between them. Glyphs and sprites come from files.
- * Without `providerStyle` only the outline draws; without `storedMaxZoom` there are no twins.
+ * Without `providerStyle` only the outline draws; without `storedMaxZoom` no layer reads stored tiles.
  */
 export function assembleMapStyle({ basemap, providerStyle, storedMaxZoom, getUri }) {
   const style = providerStyle ?? EMPTY_STYLE;
   const tilesetUri = getUri(getTilesetDirectory(basemap.tilesetId));
   const tileTemplate = `${tilesetUri}/${getTileNameTemplate(basemap.tilesetId)}`;
   const { sources, layers } =
-    storedMaxZoom === null ? style : addStoredTwins(style, tileTemplate, storedMaxZoom);
+    storedMaxZoom === null ? style : addStoredLayers(style, tileTemplate, storedMaxZoom);
   return {
     version: 8,
     glyphs: `${getUri(GLYPH_DIRECTORY)}/{fontstack}/{range}.pbf`,

@@ -4,7 +4,7 @@ const JOIN_TOLERANCE_M = 25;
 
 const getLastPosition = (line) => line[line.length - 1];
 
-/** Returns the cheapest way to attach one of `parts` to either end of the `chain` of parts. */
+/** Returns the shortest attachment of one of `parts` to either end of the `chain` of parts. */
 function findNearestAttachment(chain, parts, ruler) {
   const head = chain[0][0];
   const tail = getLastPosition(getLastPosition(chain));

@@ -11,7 +11,7 @@ function countMatchedTerms(text, terms) {
 
 /**
  * Returns `{ text, isMatch }` parts around the first match in whichever of `texts` holds the most
- * of the index `terms`. The first text wins a tie.
+ * of the index `terms`. A tie selects the first text.
  */
 export function createExcerpt(texts, terms) {
   const matchCounts = texts.map((text) => countMatchedTerms(text, terms));

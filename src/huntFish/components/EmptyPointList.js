@@ -6,8 +6,8 @@ import EmptyState from '../../ui/EmptyState';
 import LoadingState from '../../ui/LoadingState';
 import { useIsHuntFishFiltered } from '../hooks/useIsHuntFishFiltered';
 
-/** Says why the list has no rows. `hasPointsElsewhere` means that some lie outside the view. */
-export default function EmptyPointList({ status, hasPointsElsewhere, onShowNearest }) {
+/** Says why the list has no rows. `hasPointsOutsideView` means that some lie outside the view. */
+export default function EmptyPointList({ status, hasPointsOutsideView, onShowNearest }) {
   const { huntFish, layers } = useApp();
   const isFiltered = useIsHuntFishFiltered();
   const hasLayerData = useStore(layers.store, (state) => state.layers.huntFish.version > 0);
@@ -32,7 +32,7 @@ export default function EmptyPointList({ status, hasPointsElsewhere, onShowNeare
       />
     );
   }
-  if (hasPointsElsewhere) {
+  if (hasPointsOutsideView) {
     return (
       <EmptyState
         icon="map-outline"

@@ -78,7 +78,7 @@ export default function HuntFishListSheet({ initialScope = 'view', initialViewpo
       {listedPoints.length === 0 && (
         <EmptyPointList
           status={status}
-          hasPointsElsewhere={points.length > 0}
+          hasPointsOutsideView={points.length > 0}
           onShowNearest={() => setScope('nearest')}
         />
       )}

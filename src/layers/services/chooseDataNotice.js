@@ -1,18 +1,18 @@
-const warn = (icon, message, action) => ({ tone: 'warning', icon, message, action });
+const createWarning = (icon, message, action) => ({ tone: 'warning', icon, message, action });
 
 // Keyed by view status. Untinted land reads as closed, so every incomplete state has a notice.
 const ACCESS_NOTICES = {
   loading: { isBusy: true, message: 'Loading access land…' },
-  notStored: warn('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
-  partlyStored: warn('alert-circle-outline', 'Access land not fully downloaded', 'retry'),
-  storedAtCenter: warn(
+  notStored: createWarning('alert-circle-outline', 'Access land isn’t on this phone yet', 'retry'),
+  partlyStored: createWarning('alert-circle-outline', 'Access land not fully downloaded', 'retry'),
+  storedAtCenter: createWarning(
     'map-outline',
     'Access land may be missing outside your saved area',
     'retry',
   ),
-  notListed: warn('alert-circle-outline', 'Access land isn’t available just now'),
-  notCovered: warn('help-circle-outline', 'No access data for this area'),
-  partlyCovered: warn('help-circle-outline', 'Access data is incomplete here'),
+  notListed: createWarning('alert-circle-outline', 'Access land isn’t available just now'),
+  notCovered: createWarning('help-circle-outline', 'No access data for this area'),
+  partlyCovered: createWarning('help-circle-outline', 'Access data is incomplete here'),
   generalisedWithGaps: { icon: 'search-outline', message: 'Simplified. Some areas lack data.' },
   generalised: { icon: 'search-outline', message: 'Simplified. Zoom in for detail.' },
 };
@@ -27,11 +27,13 @@ const SECONDARY_LAYER_NOUNS = {
 };
 
 function chooseAccessNotice(status, { enabled, accessOpacity, hiddenAccessTypes }) {
-  if (!enabled.publicAccess) return warn('eye-off-outline', 'Access land is off', 'show');
+  if (!enabled.publicAccess) return createWarning('eye-off-outline', 'Access land is off', 'show');
   const notice = ACCESS_NOTICES[status];
   if (notice?.tone === 'warning') return notice;
-  if (accessOpacity === 0) return warn('eye-off-outline', 'Access land isn’t shaded', 'show');
-  if (hiddenAccessTypes.length > 0) return warn('funnel-outline', 'Some access is hidden', 'show');
+  if (accessOpacity === 0)
+    return createWarning('eye-off-outline', 'Access land isn’t shaded', 'show');
+  if (hiddenAccessTypes.length > 0)
+    return createWarning('funnel-outline', 'Some access is hidden', 'show');
   return notice;
 }
 

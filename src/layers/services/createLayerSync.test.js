@@ -176,9 +176,9 @@ test('a kill at any statement of an update leaves one whole version', async () =
         remainingCount-- > 0 ? connection.runAsync(...args) : new Promise(() => resolveKill());
       return { ...connection, runAsync };
     };
-    const doomed = await createTestLayerData(services);
+    const interruptedLayers = await createTestLayerData(services);
     remainingCount = statementCount;
-    await Promise.race([killed, doomed.synchronize()]);
+    await Promise.race([killed, interruptedLayers.synchronize()]);
     const restarted = await createTestLayerData(restartTestServices(services));
     return (await restarted.queryDetail('publicAccess', [175, -41, 177, -39])).features.length;
   }

@@ -3,33 +3,33 @@
  * Both calls are idempotent, and `stop` also cancels a subscription that is still being set up.
  */
 export function createSensorWatcher(locationService, { onFix, onHeading, onError }) {
-  let activeSession = null;
+  let activeWatch = null;
 
-  async function subscribe(session, watchSensor) {
+  async function subscribe(watch, watchSensor) {
     const stopSensor = await watchSensor();
-    if (session === activeSession) session.stopFunctions.push(stopSensor);
+    if (watch === activeWatch) watch.stopFunctions.push(stopSensor);
     else stopSensor();
   }
 
   function start() {
-    if (activeSession) return;
-    const session = { stopFunctions: [] };
-    activeSession = session;
-    const whileActive = (listener) => (value) => {
-      if (session === activeSession) listener(value);
+    if (activeWatch) return;
+    const watch = { stopFunctions: [] };
+    activeWatch = watch;
+    const guardListener = (listener) => (value) => {
+      if (watch === activeWatch) listener(value);
     };
-    subscribe(session, () =>
-      locationService.watchPosition(whileActive(onFix), whileActive(onError)),
-    ).catch(whileActive(onError));
+    subscribe(watch, () =>
+      locationService.watchPosition(guardListener(onFix), guardListener(onError)),
+    ).catch(guardListener(onError));
     // A phone without a compass still shows its position.
-    subscribe(session, () => locationService.watchHeading(whileActive(onHeading))).catch(() =>
+    subscribe(watch, () => locationService.watchHeading(guardListener(onHeading))).catch(() =>
       onHeading(null),
     );
   }
 
   function stop() {
-    activeSession?.stopFunctions.forEach((stopSensor) => stopSensor());
-    activeSession = null;
+    activeWatch?.stopFunctions.forEach((stopSensor) => stopSensor());
+    activeWatch = null;
   }
 
   return { start, stop };

@@ -1,4 +1,4 @@
-/** A lower rank wins: clusters over points, points over lines, and lines over areas. */
+/** A lower rank takes priority: clusters over points, points over lines, and lines over areas. */
 export const PRESS_RANK = { cluster: 0, point: 1, line: 2, area: 3 };
 
 const PRESS_RADIUS = 12;

@@ -41,13 +41,13 @@ export default function NewsScreen() {
   const now = useNewsVisit();
   const orderedItems = useMemo(() => orderNewsItems(items, now), [items, now]);
   // Only a refresh that the user asked for shows the spinner, which shifts the list on iOS.
-  const [isPulled, setIsPulled] = useState(false);
+  const [isUserRefresh, setIsUserRefresh] = useState(false);
   const isShowingSavedNews = items.length > 0 && (!isOnline || hasFailed);
 
   async function refreshOnRequest() {
-    setIsPulled(true);
+    setIsUserRefresh(true);
     await news.refreshNews();
-    setIsPulled(false);
+    setIsUserRefresh(false);
   }
 
   const refreshButton = (
@@ -87,7 +87,7 @@ export default function NewsScreen() {
         }
         refreshControl={
           <RefreshControl
-            refreshing={isPulled}
+            refreshing={isUserRefresh}
             onRefresh={refreshOnRequest}
             tintColor={colors.secondaryText}
             colors={[colors.accent]}

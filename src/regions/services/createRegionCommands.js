@@ -3,7 +3,7 @@ import { isDiskFull } from './downloadErrors';
 import { estimateRegion, findRefusal, getTileCoverage } from './estimateRegion';
 import { regionSettingsSchema } from './regionSchema';
 import { isPending } from './regionStates';
-import { freeTiles } from './storedTiles';
+import { deleteUnsharedTiles } from './storedTiles';
 
 /** The operations that add, change and delete regions. */
 export function createRegionCommands(app, repository, queue) {
@@ -60,7 +60,7 @@ export function createRegionCommands(app, repository, queue) {
   function purgeDeletedRegions() {
     return queue.runBetweenJobs(async () => {
       for (const region of await repository.listDeletedRegions()) {
-        const columnByteCounts = await freeTiles(files, region, repository.listRegions());
+        const columnByteCounts = await deleteUnsharedTiles(files, region, repository.listRegions());
         await repository.saveColumnByteCounts(columnByteCounts);
         await app.layers.releaseRegionData(region.id);
         await repository.removeRow(region.id);
@@ -81,7 +81,7 @@ export function createRegionCommands(app, repository, queue) {
   /** Frees the tiles first, because writing the tombstone needs free space. */
   async function markDeletedOnFullDisk(id) {
     const otherRegions = repository.listRegions().filter((region) => region.id !== id);
-    await freeTiles(files, repository.findRegion(id), otherRegions);
+    await deleteUnsharedTiles(files, repository.findRegion(id), otherRegions);
     await repository.markDeleted(id);
   }
 

@@ -13,7 +13,7 @@ const DEFAULT_VIEW_FRACTION = 0.65;
 const MIN_INITIAL_ZOOM = 7;
 const MAX_INITIAL_ZOOM = 12;
 
-function createCentredRectangle(width, height) {
+function createCenteredRectangle(width, height) {
   return { left: -width / 2, top: -height / 2, right: width / 2, bottom: height / 2 };
 }
 
@@ -23,7 +23,7 @@ export function fitSelection(bbox, size) {
   const [halfWidth, halfHeight] = projectToOffset([bbox[2], bbox[1]], camera);
   return {
     camera,
-    rectangle: createCentredRectangle(
+    rectangle: createCenteredRectangle(
       Math.max(MIN_SIDE, halfWidth * 2),
       Math.max(MIN_SIDE, halfHeight * 2),
     ),
@@ -34,7 +34,7 @@ export function fitSelection(bbox, size) {
 export function createDefaultSelection({ center, zoom }, size) {
   return {
     camera: { center, zoom: clamp(zoom - 1, MIN_INITIAL_ZOOM, MAX_INITIAL_ZOOM) },
-    rectangle: createCentredRectangle(
+    rectangle: createCenteredRectangle(
       size.width * DEFAULT_VIEW_FRACTION,
       size.height * DEFAULT_VIEW_FRACTION,
     ),

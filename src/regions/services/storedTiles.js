@@ -48,7 +48,7 @@ export async function measureTiles(files, region, signal) {
 }
 
 /** Removes the files in `directory` that `retainedTiles` does not name; returns the bytes left. */
-async function freeColumn(files, directory, retainedTiles, yieldIfDue) {
+async function deleteUnsharedColumnTiles(files, directory, retainedTiles, yieldIfDue) {
   if (retainedTiles.length === 0) {
     await files.remove(directory);
     return 0;
@@ -66,7 +66,7 @@ async function freeColumn(files, directory, retainedTiles, yieldIfDue) {
  * Removes the tiles of `region` that none of `otherRegions` needs, and returns the remaining bytes
  * of each of its column directories. Repeating it after an interruption is safe.
  */
-export async function freeTiles(files, region, otherRegions) {
+export async function deleteUnsharedTiles(files, region, otherRegions) {
   const { tilesetId } = region;
   const sourceMaxZoom = TILESETS[tilesetId].maxZoom;
   const yieldIfDue = createTimeSlicer();
@@ -83,7 +83,12 @@ export async function freeTiles(files, region, otherRegions) {
       const retainedTiles = otherRanges.flatMap((ranges) =>
         listColumnTiles(tilesetId, ranges[z], x),
       );
-      columnByteCounts[directory] = await freeColumn(files, directory, retainedTiles, yieldIfDue);
+      columnByteCounts[directory] = await deleteUnsharedColumnTiles(
+        files,
+        directory,
+        retainedTiles,
+        yieldIfDue,
+      );
     }
     if (!otherRanges.some((ranges) => ranges[z])) {
       await files.remove(getZoomDirectory(tilesetId, z));

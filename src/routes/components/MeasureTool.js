@@ -12,7 +12,7 @@ import MeasurePanel from './MeasurePanel';
 import VertexMenu from './VertexMenu';
 
 /** Moves the camera to a resumed drawing that lies outside the viewport. */
-function revealDrawing({ routes, map }) {
+function moveCameraToDrawing({ routes, map }) {
   const { vertices } = routes.drawing.store.getState().shape;
   const { bbox } = map.store.getState().viewport;
   if (vertices.length === 0 || vertices.some((vertex) => containsPoint(bbox, vertex))) return;
@@ -30,7 +30,7 @@ export default function MeasureTool() {
   const closeDialog = () => setDialogType(null);
 
   useDrawingInput(setSelectedIndex);
-  useEffect(() => revealDrawing(app), [app]);
+  useEffect(() => moveCameraToDrawing(app), [app]);
 
   function discardAndClose() {
     routes.drawing.resetDrawing();

@@ -15,7 +15,10 @@ export function createEditorState(size) {
 }
 
 const getCommitted = (state) => state.history.at(-1);
-const commit = (state, annotations) => ({ ...state, history: [...state.history, annotations] });
+const pushHistory = (state, annotations) => ({
+  ...state,
+  history: [...state.history, annotations],
+});
 const hasMoved = ({ points }) =>
   points.some(([x, y]) => Math.hypot(x - points[0][0], y - points[0][1]) >= MIN_DRAG_DISTANCE);
 
@@ -76,7 +79,7 @@ const REDUCERS = {
       return { ...idleState, labelRequest: { label, center: label?.center ?? points[0] } };
     }
     const annotations = getAnnotations(state);
-    return annotations === getCommitted(state) ? idleState : commit(idleState, annotations);
+    return annotations === getCommitted(state) ? idleState : pushHistory(idleState, annotations);
   },
   submitLabel(state, { text, width }) {
     if (!state.labelRequest) return state;
@@ -84,7 +87,7 @@ const REDUCERS = {
     const color = replacedLabel?.color ?? state.color;
     const label = placeLabel({ type: 'label', color, text, width }, center, state.size);
     const otherAnnotations = getCommitted(state).filter((item) => item !== replacedLabel);
-    return commit({ ...state, labelRequest: null }, [...otherAnnotations, label]);
+    return pushHistory({ ...state, labelRequest: null }, [...otherAnnotations, label]);
   },
   cancelLabel: (state) => ({ ...state, labelRequest: null }),
   undo: (state) =>

@@ -7,7 +7,7 @@ const selectTool = (tool) => ({ type: 'selectTool', tool });
 const submitLabel = (text) => ({ type: 'submitLabel', text, width: 100 });
 const ADD_CENTERED_LABEL = [selectTool('label'), submitLabel('Camp')];
 
-const drag = (start, ...points) => [
+const dragPointer = (start, ...points) => [
   { type: 'startDrag', point: start },
   ...points.map((point) => ({ type: 'moveDrag', point })),
   { type: 'endDrag' },
@@ -19,7 +19,9 @@ function runActions(...actions) {
 }
 
 test('a pen stroke keeps every point and the selected colour', () => {
-  expect(runActions({ type: 'selectColor', color: BLUE }, drag([0, 0], [5, 9], [20, 0]))).toEqual([
+  expect(
+    runActions({ type: 'selectColor', color: BLUE }, dragPointer([0, 0], [5, 9], [20, 0])),
+  ).toEqual([
     {
       type: 'pen',
       color: BLUE,
@@ -33,7 +35,7 @@ test('a pen stroke keeps every point and the selected colour', () => {
 });
 
 test('an arrow runs from the start of the drag to its end', () => {
-  expect(runActions(selectTool('arrow'), drag([0, 0], [5, 9], [20, 0]))).toEqual([
+  expect(runActions(selectTool('arrow'), dragPointer([0, 0], [5, 9], [20, 0]))).toEqual([
     {
       type: 'arrow',
       color: RED,
@@ -46,7 +48,9 @@ test('an arrow runs from the start of the drag to its end', () => {
 });
 
 test('a tap with the arrow tool adds nothing to undo', () => {
-  expect(runActions(drag([0, 0], [20, 0]), selectTool('arrow'), drag([9, 9]), UNDO)).toEqual([]);
+  expect(
+    runActions(dragPointer([0, 0], [20, 0]), selectTool('arrow'), dragPointer([9, 9]), UNDO),
+  ).toEqual([]);
 });
 
 test('the first label appears at the centre', () => {
@@ -54,31 +58,31 @@ test('the first label appears at the centre', () => {
 });
 
 test('a tap beside a label adds another one there', () => {
-  const annotations = runActions(ADD_CENTERED_LABEL, drag([100, 100]), submitLabel('Ford'));
+  const annotations = runActions(ADD_CENTERED_LABEL, dragPointer([100, 100]), submitLabel('Ford'));
 
   expect(annotations).toMatchObject([{ text: 'Camp' }, { text: 'Ford', center: [100, 100] }]);
 });
 
 test('a tap on a label replaces its text', () => {
-  const annotations = runActions(ADD_CENTERED_LABEL, drag([220, 405]), submitLabel('Ford'));
+  const annotations = runActions(ADD_CENTERED_LABEL, dragPointer([220, 405]), submitLabel('Ford'));
 
   expect(annotations).toMatchObject([{ text: 'Ford', center: [200, 400] }]);
 });
 
 test('a drag moves a label by the distance of the drag', () => {
-  const [label] = runActions(ADD_CENTERED_LABEL, drag([220, 405], [250, 305]));
+  const [label] = runActions(ADD_CENTERED_LABEL, dragPointer([220, 405], [250, 305]));
 
   expect(label.center).toEqual([230, 300]);
 });
 
 test('a label cannot be dragged off the image', () => {
-  const [label] = runActions(ADD_CENTERED_LABEL, drag([200, 400], [900, -50]));
+  const [label] = runActions(ADD_CENTERED_LABEL, dragPointer([200, 400], [900, -50]));
 
   expect(label.center).toEqual([350, 17]);
 });
 
 test('undo reverses a move before it removes the label', () => {
-  const annotations = runActions(ADD_CENTERED_LABEL, drag([200, 400], [100, 100]), UNDO);
+  const annotations = runActions(ADD_CENTERED_LABEL, dragPointer([200, 400], [100, 100]), UNDO);
 
   expect(annotations).toMatchObject([{ center: [200, 400] }]);
 });

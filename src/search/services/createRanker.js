@@ -14,7 +14,7 @@ const unwrapLongitude = (longitude) => (longitude < 0 ? longitude + 360 : longit
 /**
  * Ranks names against `text`, and then by nearness to `origin`.
  *
- * - `needle` occurs in every matching key line; it is `''` when `text` has no words.
+ * - `requiredSubstring` occurs in every matching key line; it is `''` when `text` has no words.
  * - `rankKey(keyLine)` takes `" key\n"` and returns its match rank, or `null` for no match.
  * - `getScore(matchRank, longitude, latitude)` is lower for a better result.
  */
@@ -48,5 +48,5 @@ export function createRanker(text, origin) {
     return matchRank * MATCH_RANK_WEIGHT + eastDegrees * eastDegrees + northDegrees * northDegrees;
   }
 
-  return { needle: wordStarts[0] ?? '', rankKey, getScore };
+  return { requiredSubstring: wordStarts[0] ?? '', rankKey, getScore };
 }

@@ -49,7 +49,7 @@ function findSavedResults(savedItems, ranker) {
 export function findResults({ text, filter, origin, index, routes, waypoints }) {
   const ranker = createRanker(text, origin);
   const isListingNearest = filter && text.trim() === '';
-  if (ranker.needle === '' && !isListingNearest) return [];
+  if (ranker.requiredSubstring === '' && !isListingNearest) return [];
 
   const includesKind = ({ layerId }) => !filter || filter.layerId === layerId;
   const indexResults = index

@@ -5,12 +5,12 @@ import { parseSearchIndex } from './parseSearchIndex';
 const HUT = { layerId: 'huts', category: 'hut' };
 const HUTS_FILTER = SEARCH_FILTERS.find(({ id }) => id === 'huts');
 
-function search(text, points, options) {
+function searchFor(text, points, options) {
   const index = parseSearchIndex(createSearchIndexJson(points));
   return findResults({ text, index, origin: [176, -40], routes: [], waypoints: [], ...options });
 }
 
-const searchTitles = (...parameters) => search(...parameters).map(({ title }) => title);
+const searchTitles = (...parameters) => searchFor(...parameters).map(({ title }) => title);
 
 test.each([
   ['taupo', 'Taupō'],
@@ -57,7 +57,7 @@ test('keeps the nearest of more equal matches than fit', () => {
     coordinates: [176, -44.9 + index / 10],
   }));
 
-  const results = search('coal creek', points);
+  const results = searchFor('coal creek', points);
 
   expect(results).toHaveLength(MAX_RESULT_COUNT);
   expect(results[0].coordinates).toEqual([176, -40]);
@@ -75,13 +75,13 @@ test('measures nearness across the antimeridian', () => {
 test('describes a name without a locality by the nearest town', () => {
   const points = [{ title: 'Wharite' }, { title: 'Ashhurst', kind: 'Town' }];
 
-  expect(search('wharite', points)[0].locality).toBe('near Ashhurst');
+  expect(searchFor('wharite', points)[0].locality).toBe('near Ashhurst');
 });
 
 test('lists a hut once when the gazetteer also names it', () => {
   const points = [{ title: 'Crow Hut', ...HUT }, { title: 'Crow Hut' }];
 
-  expect(search('crow', points)).toMatchObject([{ type: 'feature' }]);
+  expect(searchFor('crow', points)).toMatchObject([{ type: 'feature' }]);
 });
 
 test('a filter without text lists the nearest of its kind', () => {
@@ -95,7 +95,7 @@ test('a filter without text lists the nearest of its kind', () => {
 });
 
 test('finds routes and waypoints without an index', () => {
-  const results = search('ridge', [], {
+  const results = searchFor('ridge', [], {
     index: null,
     routes: [{ id: 'route-1', name: 'Ridge', bbox: [176, -40, 176.1, -39.9] }],
     waypoints: [{ id: 'waypoint-1', name: 'Ridge camp', icon: 'tent', coordinates: [176, -40] }],

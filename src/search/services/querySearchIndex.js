@@ -1,16 +1,16 @@
 import { UNITS_PER_DEGREE } from './parseSearchIndex';
 
 /**
- * Calls `onRow` for each row whose key contains `needle`. One native `indexOf` over all keys is
+ * Calls `onRow` for each row whose key contains `requiredSubstring`. One native `indexOf` over all keys is
  * faster on Hermes than a JavaScript index, and takes no time to build.
  */
-function visitCandidateRows({ keys, keyOffsets }, needle, onRow) {
+function visitCandidateRows({ keys, keyOffsets }, requiredSubstring, onRow) {
   let row = 0;
-  let offset = keys.indexOf(needle);
+  let offset = keys.indexOf(requiredSubstring);
   while (offset !== -1 && offset < keys.length) {
     while (keyOffsets[row + 1] <= offset) row += 1;
     onRow(row);
-    offset = keys.indexOf(needle, keyOffsets[row + 1]);
+    offset = keys.indexOf(requiredSubstring, keyOffsets[row + 1]);
   }
 }
 
@@ -41,7 +41,7 @@ export function querySearchIndex(index, ranker, { maxCount, includesKind = () =>
   const { keys, keyOffsets, kindIndexes, longitudes, latitudes } = index;
   const isKindIncluded = index.kinds.map(includesKind);
   const matches = [];
-  visitCandidateRows(index, ranker.needle, (row) => {
+  visitCandidateRows(index, ranker.requiredSubstring, (row) => {
     if (!isKindIncluded[kindIndexes[row]]) return;
     const matchRank = ranker.rankKey(keys.slice(keyOffsets[row], keyOffsets[row + 1]));
     if (matchRank === null) return;
