@@ -2,6 +2,9 @@ import CheapRuler from 'cheap-ruler';
 
 import { createBboxRing } from '../../src/geo/bbox';
 
+/** The main islands, without the Chatham Islands. */
+export const NEW_ZEALAND_BBOX = [166.2, -47.4, 178.7, -34.3];
+
 /** The origin of the test geometry, in the Ruahine Range. */
 export const TEST_ORIGIN = [176, -40];
 

@@ -2,8 +2,6 @@
 
 export const METRES_PER_DEGREE = 111195;
 
-export const NEW_ZEALAND_BBOX = [166.2, -47.4, 178.7, -34.3];
-
 /** Returns the bbox of a GeoJSON `coordinates` array of any nesting depth. */
 export function getCoordinatesBbox(coordinates) {
   const bbox = [Infinity, Infinity, -Infinity, -Infinity];

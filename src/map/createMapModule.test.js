@@ -1,5 +1,6 @@
+import { NEW_ZEALAND_BBOX } from '../../dev/testing/createTestGeometry';
 import { createTestServices, restartTestServices } from '../../dev/testing/createTestServices';
-import { containsBbox, NEW_ZEALAND_BBOX } from '../geo/bbox';
+import { containsBbox } from '../geo/bbox';
 import { createMapModule } from './createMapModule';
 import { PRESS_RANK } from './services/findPressCandidates';
 
