@@ -9,7 +9,7 @@ import {
 } from '../../huntFish/services/huntingRules';
 import { getMarkerId } from '../../markers/getMarkerId';
 import { MARKER_STYLES } from '../../markers/markerStyles';
-import { getTrackNetworkLabel } from '../../recreation/services/trackStyles';
+import { getTrackNetworkLabel } from '../../recreation/trackStyles';
 import { identifyFeature } from './identifyFeature';
 import { listHelpLinks } from './listHelpLinks';
 

@@ -3,7 +3,7 @@ import { getHuntingStatus, isHuntingArea } from '../../huntFish/services/hunting
 import { getLayerDefinition } from '../../layers/layerDefinitions';
 import { getMarkerId } from '../../markers/getMarkerId';
 import { MARKER_STYLES } from '../../markers/markerStyles';
-import { getTrackNetworkLabel } from '../../recreation/services/trackStyles';
+import { getTrackNetworkLabel } from '../../recreation/trackStyles';
 
 function identifyKind(layerId, properties) {
   const { icon, color } = getLayerDefinition(layerId);

@@ -6,7 +6,7 @@ import { listMarkerIds } from '../../markers/getMarkerId';
 import MarkerBadge from '../../markers/MarkerBadge';
 import { MARKER_STYLES } from '../../markers/markerStyles';
 import Text from '../../ui/Text';
-import { TRACK_STYLES } from '../services/trackStyles';
+import { TRACK_STYLES } from '../trackStyles';
 import TrackSwatch from './TrackSwatch';
 
 const MIN_COLUMN_WIDTH = 135;

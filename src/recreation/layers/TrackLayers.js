@@ -5,7 +5,7 @@ import MapSource from '../../map/components/MapSource';
 import { interpolateZoom } from '../../map/interpolateZoom';
 import { useFeaturePressTarget } from '../../popups/hooks/useFeaturePressTarget';
 import { MAP_COLORS } from '../../ui/theme';
-import { TRACK_STYLE_EXPRESSION, TRACK_STYLES } from '../services/trackStyles';
+import { TRACK_STYLE_EXPRESSION, TRACK_STYLES } from '../trackStyles';
 
 const CASING_WIDTH = 2.2;
 const LINE_LAYER_IDS = Object.keys(TRACK_STYLES).map((styleId) => `tracks-${styleId}`);

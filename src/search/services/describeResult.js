@@ -4,7 +4,7 @@ import { formatDecimalDegrees } from '../../geo/formatCoordinates';
 import { TERRITORY_BBOXES } from '../../geo/territory';
 import { getLayerDefinition } from '../../layers/layerDefinitions';
 import { HUNTING_COLOR, MARKER_STYLES } from '../../markers/markerStyles';
-import { TRACK_STYLES } from '../../recreation/services/trackStyles';
+import { TRACK_STYLES } from '../../recreation/trackStyles';
 
 // The first pattern that matches a gazetteer kind gives its icon.
 const PLACE_ICONS = [
