@@ -30,10 +30,12 @@ function chooseAccessNotice(status, { enabled, accessOpacity, hiddenAccessTypes 
   if (!enabled.publicAccess) return createWarning('eye-off-outline', 'Access land is off', 'show');
   const notice = ACCESS_NOTICES[status];
   if (notice?.tone === 'warning') return notice;
-  if (accessOpacity === 0)
+  if (accessOpacity === 0) {
     return createWarning('eye-off-outline', 'Access land isn’t shaded', 'show');
-  if (hiddenAccessTypes.length > 0)
+  }
+  if (hiddenAccessTypes.length > 0) {
     return createWarning('funnel-outline', 'Some access is hidden', 'show');
+  }
   return notice;
 }
 

@@ -1,16 +1,16 @@
 import { UNITS_PER_DEGREE } from './parseSearchIndex';
 
 /**
- * Calls `onRow` for each row whose key contains `requiredSubstring`. One native `indexOf` over all keys is
+ * Calls `onRow` for each row whose key contains `substring`. One native `indexOf` over all keys is
  * faster on Hermes than a JavaScript index, and takes no time to build.
  */
-function visitCandidateRows({ keys, keyOffsets }, requiredSubstring, onRow) {
+function visitCandidateRows({ keys, keyOffsets }, substring, onRow) {
   let row = 0;
-  let offset = keys.indexOf(requiredSubstring);
+  let offset = keys.indexOf(substring);
   while (offset !== -1 && offset < keys.length) {
     while (keyOffsets[row + 1] <= offset) row += 1;
     onRow(row);
-    offset = keys.indexOf(requiredSubstring, keyOffsets[row + 1]);
+    offset = keys.indexOf(substring, keyOffsets[row + 1]);
   }
 }
 
