@@ -36,6 +36,7 @@ function createFakeView(initialProps) {
       queryFeatures: async (_box, layerIds) =>
         layerIds.flatMap((layerId) => view.renderedFeatures[layerId] ?? []),
       getClusterZoom: async () => camera.zoom + 2,
+      waitForRender: async () => {},
       takeSnapshot: async () => 'data:image/png;base64,',
     },
   };

@@ -32,7 +32,11 @@ function createInterfaceActions(store) {
   return {
     openSheet(type, params = {}) {
       sheetCount += 1;
-      store.setState({ sheet: { type, params, key: sheetCount }, tool: null });
+      store.setState({
+        sheet: { type, params, key: sheetCount },
+        tool: null,
+        isScreenshotRequested: false,
+      });
     },
     closeSheet: () => store.setState({ sheet: null, cameraTarget: null }),
     setTool: (tool) => store.setState({ ...IDLE_INTERFACE, tool }),

@@ -7,6 +7,7 @@ import { subscribeToMapErrors } from './subscribeToMapErrors';
 
 const DEFAULT_CENTER_TOLERANCE_DEG = 1e-6;
 const IDLE_TIMEOUT_MS = 500;
+const RENDER_TIMEOUT_MS = 2000;
 
 const toPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
 
@@ -19,7 +20,7 @@ function reportViewport(callback, { center, zoom, bounds, userInteraction = fals
   if (!isDefaultCamera) callback?.({ center, zoom, bbox: bounds, isUserGesture: userInteraction });
 }
 
-function createHandle(mapRef, cameraRef, sources) {
+function createHandle({ mapRef, cameraRef, renderListenerRef, sources }) {
   return {
     moveCamera({ center, zoom, durationMs = 0 }) {
       if (durationMs === 0) cameraRef.current.jumpTo({ center, zoom });
@@ -30,6 +31,12 @@ function createHandle(mapRef, cameraRef, sources) {
       layerIds.length === 0 ? [] : mapRef.current.queryRenderedFeatures(box, { layers: layerIds }),
     getClusterZoom: (sourceId, clusterId) =>
       sources.get(sourceId).getClusterExpansionZoom(clusterId),
+    /** Resolves at the next frame with every tile. A map with nothing to redraw sends none. */
+    waitForRender: () =>
+      new Promise((resolve) => {
+        renderListenerRef.current = resolve;
+        setTimeout(resolve, RENDER_TIMEOUT_MS);
+      }),
     // A data URI leaves no file behind; iOS would write one to the backed-up Documents directory.
     takeSnapshot: () => mapRef.current.createStaticMapImage({ output: 'base64' }),
   };
@@ -100,12 +107,15 @@ export default function NativeMapView({
 }) {
   const mapRef = useRef(null);
   const cameraRef = useRef(null);
+  const renderListenerRef = useRef(null);
   const [sources] = useState(() => new Map());
   const [styleText] = useState(() => JSON.stringify(mapStyle));
   const [initialViewState] = useState(initialCamera);
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
 
-  useImperativeHandle(ref, () => createHandle(mapRef, cameraRef, sources), [sources]);
+  useImperativeHandle(ref, () => createHandle({ mapRef, cameraRef, renderListenerRef, sources }), [
+    sources,
+  ]);
   useHiddenSources(mapRef, isStyleLoaded, hiddenSourceIds);
   const regionHandlers = useRegionHandlers(isStyleLoaded, callbacks);
 
@@ -137,6 +147,7 @@ export default function NativeMapView({
       onLongPress={(event) => callbacks.onLongPress?.(toPress(event.nativeEvent))}
       {...regionHandlers}
       onDidFinishLoadingStyle={handleStyleLoad}
+      onDidFinishRenderingFrameFully={() => renderListenerRef.current?.()}
       onDidFailLoadingMap={() => callbacks.onLoadError?.({ sourceId: null })}
     >
       <Camera

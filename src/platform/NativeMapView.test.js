@@ -38,6 +38,7 @@ const emitLog = (message) =>
   act(() => MLRNLogModule.onLog.mock.lastCall[0]({ level: 'info', tag: 'Mbgl', message }));
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe('loading', () => {
   test('mounts no overlay before the style has loaded', async () => {
@@ -139,8 +140,6 @@ describe('the end of a move', () => {
     return nativeView;
   }
 
-  afterEach(() => jest.useRealTimers());
-
   test('is reported when the native map sends no end event', async () => {
     await startMove();
 
@@ -196,6 +195,26 @@ describe('ref', () => {
     await renderLoadedMap({ children: createOverlay() });
 
     expect(await ref.current.getClusterZoom('huts', 41)).toBe(9);
+  });
+
+  test('waitForRender resolves at the next complete frame', async () => {
+    const nativeView = await renderLoadedMap();
+    jest.useFakeTimers();
+
+    const renderPromise = ref.current.waitForRender();
+    nativeView.props.onDidFinishRenderingFrameFully();
+
+    await expect(renderPromise).resolves.toBeUndefined();
+  });
+
+  test('waitForRender resolves after a timeout when no frame is drawn', async () => {
+    await renderLoadedMap();
+    jest.useFakeTimers();
+
+    const renderPromise = ref.current.waitForRender();
+    jest.runOnlyPendingTimers();
+
+    await expect(renderPromise).resolves.toBeUndefined();
   });
 
   test('takeSnapshot asks for a data URI instead of a file', async () => {

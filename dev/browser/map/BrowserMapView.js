@@ -20,6 +20,8 @@ function createHandle(mapRef) {
     },
     getClusterZoom: (sourceId, clusterId) =>
       mapRef.current.getSource(sourceId).getClusterExpansionZoom(clusterId),
+    // A hidden canvas keeps its tiles, and `takeSnapshot` redraws it.
+    waitForRender: async () => {},
     async takeSnapshot() {
       mapRef.current.redraw();
       return mapRef.current.getCanvas().toDataURL();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useApp } from '../../app/useApp';
@@ -9,6 +9,32 @@ import { useColors } from '../../ui/useColors';
 import { useMapState } from '../hooks/useMapState';
 import { MAP_TOOLS } from '../mapTools';
 
+/**
+ * Calls `takeScreenshot` for a request from another tab, once the map is showing and drawn.
+ * Android discards the tiles of a hidden map, so its first frames are blank.
+ */
+function useRequestedScreenshot(takeScreenshot) {
+  const { map } = useApp();
+  const isPending = useMapState(
+    (state) => state.isScreenshotRequested && state.isVisible && state.isReady,
+  );
+  const completeRequest = useEffectEvent(() => {
+    map.resetInterface();
+    takeScreenshot();
+  });
+  useEffect(() => {
+    if (!isPending) return undefined;
+    let isCancelled = false;
+    map
+      .getView()
+      .waitForRender()
+      .then(() => !isCancelled && completeRequest());
+    return () => {
+      isCancelled = true;
+    };
+  }, [map, isPending]);
+}
+
 /** The floating tool buttons. They scroll when a small screen leaves too little height. */
 export default function MapToolbar() {
   const { map } = useApp();
@@ -17,18 +43,10 @@ export default function MapToolbar() {
     layers: () => map.openSheet('layers'),
     basemap: () => map.openSheet('basemap'),
     measure: () => map.setTool('measure'),
-    screenshot: map.requestScreenshot,
+    screenshot: openScreenshotEditor,
   };
 
-  // Help requests a screenshot from another tab, so the request waits until the map is showing.
-  const shouldTakeScreenshot = useMapState(
-    (state) => state.isScreenshotRequested && state.isVisible && state.isReady,
-  );
-  useEffect(() => {
-    if (!shouldTakeScreenshot) return;
-    map.resetInterface();
-    openScreenshotEditor();
-  }, [map, shouldTakeScreenshot, openScreenshotEditor]);
+  useRequestedScreenshot(openScreenshotEditor);
 
   return (
     <ScrollView
