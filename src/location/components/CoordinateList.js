@@ -6,6 +6,9 @@ import { listCoordinateFormats } from '../../geo/formatCoordinates';
 import Text from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 
+// Both give about 29 points, at which an NZTM position still fits on one line of most phones.
+const MAX_FONT_SCALES = { large: 1.3, inline: 1.8 };
+
 /** `coordinates` in each format, in the user's order. `isLarge` suits reading out loud. */
 export default function CoordinateList({ coordinates, isLarge }) {
   const colors = useColors();
@@ -23,7 +26,13 @@ export default function CoordinateList({ coordinates, isLarge }) {
           ]}
         >
           <Text variant="secondary">{label}</Text>
-          <Text selectable isTabular variant={isLarge ? 'sheetTitle' : 'body'} weight="semibold">
+          <Text
+            selectable
+            isTabular
+            variant={isLarge ? 'sheetTitle' : 'body'}
+            weight="semibold"
+            maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALES.large : MAX_FONT_SCALES.inline}
+          >
             {text}
           </Text>
         </View>
