@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { hashSourceFiles } from '../dev/hashSourceFiles';
 import { readJsonFile } from '../publisher/config/readJsonFile';
-import { hashContent } from '../publisher/output/createHashedFile';
 import { publishFileStore } from '../publisher/publishFileStore';
 
 const USAGE =
@@ -15,17 +15,12 @@ const CACHE_DIRECTORY = path.join(__dirname, '../.cache/real-data');
 
 /** Hashes the publisher's code and config with the names, sizes and times of the data files. */
 function createCacheKey(dataDirectory) {
-  const listFiles = (directory) =>
-    fs
-      .readdirSync(directory, { recursive: true })
-      .map((name) => path.join(directory, name))
-      .filter((filePath) => fs.statSync(filePath).isFile() && !filePath.endsWith('.test.js'));
-  const sources = listFiles(PUBLISHER_DIRECTORY).map((file) => fs.readFileSync(file, 'utf8'));
-  const dataStamps = listFiles(dataDirectory).map((file) => {
-    const { size, mtimeMs } = fs.statSync(file);
-    return [file, size, mtimeMs];
+  const dataStamps = fs.readdirSync(dataDirectory, { recursive: true }).map((name) => {
+    const filePath = path.join(dataDirectory, name);
+    const { size, mtimeMs } = fs.statSync(filePath);
+    return [filePath, size, mtimeMs];
   });
-  return hashContent(JSON.stringify([sources, dataStamps]));
+  return hashSourceFiles(['publisher'], JSON.stringify(dataStamps));
 }
 
 /** Returns the directory of the store built from `dataDirectory`, building it unless cached. */

@@ -1,26 +1,18 @@
 import { execFile } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { hashSourceFiles } from '../hashSourceFiles';
+
 const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'sample-district');
-const SOURCE_DIRECTORIES = ['dev/sampleDistrict', 'publisher', 'src/search/services'].map(
-  (directory) => path.join(PROJECT_DIRECTORY, directory),
-);
+const SOURCE_DIRECTORIES = ['dev/sampleDistrict', 'publisher', 'src/search/services'];
 const MAX_ENTRY_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Hashes the generator, the publisher and today's date, to which the news items are relative. */
 function computeCacheKey() {
-  const hash = createHash('sha256').update(new Date().toDateString());
-  for (const directory of SOURCE_DIRECTORIES) {
-    const fileNames = fs.readdirSync(directory, { recursive: true }).sort();
-    for (const fileName of fileNames.filter((name) => /(?<!\.test)\.js$/.test(name))) {
-      hash.update(fs.readFileSync(path.join(directory, fileName)));
-    }
-  }
-  return hash.digest('hex').slice(0, 16);
+  return hashSourceFiles(SOURCE_DIRECTORIES, new Date().toDateString());
 }
 
 export function getDistrictPaths(directory) {
