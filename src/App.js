@@ -14,12 +14,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './app/ErrorBoundary';
 import FailureScreen from './app/FailureScreen';
 import { resetSettings } from './app/resetSettings';
+import ToastHost from './app/ToastHost';
 import { AppContext } from './app/useApp';
 import { useStartedApp } from './app/useStartedApp';
 import TabNavigator from './navigation/TabNavigator';
 import Button from './ui/Button';
 import ThemeProvider from './ui/ThemeProvider';
-import ToastHost from './ui/ToastHost';
 
 const FONT_ASSETS = {
   Inter_400Regular,

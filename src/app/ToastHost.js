@@ -3,10 +3,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useApp } from '../app/useApp';
-import Text from './Text';
-import { FLOATING_SHADOW, RADII, SCREEN_MARGIN } from './theme';
-import { useColors } from './useColors';
+import Text from '../ui/Text';
+import { FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../ui/theme';
+import { useColors } from '../ui/useColors';
+import { useApp } from './useApp';
 
 const TOAST_DURATION_MS = 3500;
 
