@@ -16,7 +16,9 @@ export function createLayerVersion(entry, partitions) {
     layerId,
     key: `${layerId}:${partition.url}`,
   }));
-  const minZooms = [...new Set(files.map((file) => file.minZoom))].sort((a, b) => b - a);
+  const minZooms = [...new Set(files.map((file) => file.minZoom))].sort(
+    (first, second) => second - first,
+  );
   return {
     layerId,
     version,
