@@ -9,7 +9,7 @@ const DEFAULT_CENTER_TOLERANCE_DEG = 1e-6;
 const IDLE_TIMEOUT_MS = 500;
 const RENDER_TIMEOUT_MS = 2000;
 
-const toPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
+const convertToPress = ({ lngLat, point }) => ({ coordinates: lngLat, point });
 
 /**
  * Calls `callback` with the viewport, unless the camera is still the default one at 0°, 0°. iOS
@@ -143,8 +143,8 @@ export default function NativeMapView({
       logo={false}
       compass={false}
       scaleBar={false}
-      onPress={(event) => callbacks.onPress?.(toPress(event.nativeEvent))}
-      onLongPress={(event) => callbacks.onLongPress?.(toPress(event.nativeEvent))}
+      onPress={(event) => callbacks.onPress?.(convertToPress(event.nativeEvent))}
+      onLongPress={(event) => callbacks.onLongPress?.(convertToPress(event.nativeEvent))}
       {...regionHandlers}
       onDidFinishLoadingStyle={handleStyleLoad}
       onDidFinishRenderingFrameFully={() => renderListenerRef.current?.()}

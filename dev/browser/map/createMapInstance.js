@@ -16,7 +16,7 @@ function readViewport(map, event) {
 function subscribeToPresses(map, getProps) {
   let timer;
   let isLongPress = false;
-  const toPress = ({ lngLat, point }) => ({
+  const convertToPress = ({ lngLat, point }) => ({
     coordinates: lngLat.toArray(),
     point: [point.x, point.y],
   });
@@ -26,14 +26,14 @@ function subscribeToPresses(map, getProps) {
     isLongPress = false;
     timer = setTimeout(() => {
       isLongPress = true;
-      getProps().onLongPress?.(toPress(event));
+      getProps().onLongPress?.(convertToPress(event));
     }, LONG_PRESS_MS);
   }
   ['mousedown', 'touchstart'].forEach((type) => map.on(type, startLongPress));
   ['mouseup', 'mouseout', 'touchend', 'dragstart', 'zoomstart', 'remove'].forEach((type) =>
     map.on(type, cancelLongPress),
   );
-  map.on('click', (event) => isLongPress || getProps().onPress?.(toPress(event)));
+  map.on('click', (event) => isLongPress || getProps().onPress?.(convertToPress(event)));
 }
 
 function reportMapError(event, getProps) {
