@@ -1,4 +1,4 @@
-const MINUTE_MS = 60000;
+export const MINUTE_MS = 60000;
 const STANDARD_OFFSET_MIN = 12 * 60;
 const CHATHAM_EXTRA_OFFSET_MIN = 45;
 const APRIL = 3;

@@ -1,8 +1,7 @@
 import { getTimes } from 'suncalc';
 
-import { formatLocalTime, getUtcOffsetMin, isOnChathamTime } from './newZealandTime';
+import { formatLocalTime, getUtcOffsetMin, isOnChathamTime, MINUTE_MS } from './newZealandTime';
 
-const MINUTE_MS = 60000;
 // DOC's standard permit allows no hunting from 30 minutes after sunset to 30 before sunrise.
 const PERMIT_MARGIN_MS = 30 * MINUTE_MS;
 
