@@ -1,5 +1,5 @@
 const SLOW_ANSWER_MS = 1500;
-const PROBE_INTERVAL_MS = 10000;
+const PROBE_INTERVAL_MS = 3000;
 
 /**
  * Tracks whether the provider answers, and reports it through `onStatus`: `answering`, `slow`

@@ -13,8 +13,8 @@ test('reports a probe that hangs as slow', () => {
 });
 
 test.each([
-  [9999, 1],
-  [10000, 2],
+  [2999, 1],
+  [3000, 2],
 ])(
   '%d ms after a probe and a view change, has made %d probes',
   async (elapsedMs, expectedCount) => {
