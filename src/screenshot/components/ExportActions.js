@@ -21,7 +21,7 @@ export default function ExportActions({ pendingAction, failure, saveToPhotos, sh
         >
           <Button
             variant="plain"
-            label="Open settings"
+            label="Open Settings"
             onPress={() => device.openSystemSettings()}
           />
         </Notice>

@@ -88,7 +88,7 @@ export default function SearchScreen() {
         ) : (
           <>
             <Text variant="secondary" style={styles.caption}>
-              Distances are from {origin.isUserPosition ? 'you' : 'the middle of the map'}
+              Distances are from {origin.isUserPosition ? 'you' : 'the centre of the map'}
             </Text>
             <Card isList>
               {results.map((result) => (
