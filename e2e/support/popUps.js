@@ -21,6 +21,12 @@ export async function openPopUp(page, phone, { coordinates, title }, zoom = 13.5
 export async function scrollSheetToEnd(page) {
   const content = page.getByTestId('sheet-content');
   await content.hover({ trial: true, position: { x: 10, y: 10 } });
+  // Scrolling a control into view also scrolls the clipped ancestors, which a phone never does.
+  await content.evaluate((element) => {
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      parent.scrollTop = 0;
+    }
+  });
   const { x, y } = await content.boundingBox();
   await page.mouse.move(x + 10, y - 20);
   await page.mouse.down();
