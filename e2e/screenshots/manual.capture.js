@@ -15,7 +15,6 @@ test('map pictures', async ({ page, phone, captureScreen }) => {
   await phone.open();
   await pressButton(page, 'Locate');
   await expect(page.getByText('You’re on conservation land')).toBeVisible();
-  await phone.map.waitForIdle();
   await phone.map.moveCamera({ center: getPosition(-0.35, 1.2), zoom: 12.9 });
   await captureScreen('manual-map');
   await pressButton(page, 'Layers');
