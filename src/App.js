@@ -60,7 +60,7 @@ export default function App({ services }) {
               title="Fenceline couldn’t start"
               message="Nothing has been deleted. If your phone is full, free up some space and try again."
             >
-              <Button label="Try again" onPress={retryStart} />
+              <Button label="Retry" onPress={retryStart} />
             </FailureScreen>
           )}
         </ThemeProvider>

@@ -45,7 +45,7 @@ test('location problems', async ({ page, phone, captureScreen }) => {
 
   await phone.configureLocation({ isServiceEnabled: true, isApproximate: true });
   await phone.setPosition(coordinates, { accuracyM: 1500 });
-  await pressButton(page, 'Try again');
+  await pressButton(page, 'Retry');
   await phone.map.waitForIdle();
   await captureScreen('location-approximate');
 

@@ -15,7 +15,7 @@ test('news without items', async ({ page, phone, servers, captureScreen }) => {
   await openTab(page, 'News');
   await captureScreen('news-failed');
   servers.fileStore.setFile('news.json', { items: [] });
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('data updates will appear here')).toBeVisible();
   await captureScreen('news-empty');
 });

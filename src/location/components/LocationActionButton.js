@@ -6,7 +6,7 @@ export default function LocationActionButton({ action }) {
   const { location, services } = useApp();
   const buttons = {
     locate: { label: 'Turn on location', onPress: location.locate },
-    retry: { label: 'Try again', onPress: location.locate },
+    retry: { label: 'Retry', onPress: location.locate },
     settings: { label: 'Open Settings', onPress: () => services.device.openSystemSettings() },
   };
   return <Button {...buttons[action]} />;

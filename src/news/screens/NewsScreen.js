@@ -25,7 +25,7 @@ function EmptyNews({ isOnline, isRefreshing, hasFailed, onRetry }) {
     const message = 'News couldn’t be loaded just now.';
     return (
       <EmptyState icon="cloud-offline-outline" title="Nothing yet." message={message}>
-        <Button variant="secondary" label="Try again" onPress={onRetry} />
+        <Button variant="secondary" label="Retry" onPress={onRetry} />
       </EmptyState>
     );
   }

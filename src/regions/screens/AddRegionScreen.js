@@ -33,7 +33,7 @@ function EmptyCatalogue() {
   if (!hasFault) return <LoadingState message="Loading regions…" />;
   return (
     <EmptyState icon="cloud-offline-outline" tone="warning" message="The list couldn’t be loaded.">
-      <Button variant="secondary" label="Try again" onPress={() => layers.synchronize()} />
+      <Button variant="secondary" label="Retry" onPress={() => layers.synchronize()} />
     </EmptyState>
   );
 }

@@ -63,7 +63,7 @@ export default function RouteAccessSummary({ checkId, lines, hasProgressBar }) {
   if (hasFailed) {
     return (
       <Notice tone="danger" message="Access couldn’t be checked, so treat all of it as unknown.">
-        <Button variant="plain" label="Try again" onPress={retry} />
+        <Button variant="plain" label="Retry" onPress={retry} />
       </Notice>
     );
   }

@@ -82,7 +82,7 @@ describe('measure tool', () => {
     await renderWithApp(<MeasureTool />, { app });
     await findText(/couldn’t be checked/);
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(await findText(/1\.28 km is unknown/)).toBeOnTheScreen();
   });
