@@ -46,6 +46,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 30000,
+  // The default leaves one core idle, which doubles the run on two.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

@@ -14,6 +14,8 @@ export default defineConfig({
   expect: { timeout: 20000 },
   use: {
     viewport: { width: 390, height: 844 },
+    // Software WebGL costs time for every pixel, and most tests never look at one.
+    deviceScaleFactor: 0.5,
     locale: 'en-NZ',
     timezoneId: 'Pacific/Auckland',
     actionTimeout: 20000,

@@ -6,4 +6,5 @@ export default defineConfig(baseConfig, {
   testMatch: '**/*.journey.js',
   outputDir: '../../test-results',
   timeout: 1100000,
+  use: { deviceScaleFactor: 1 },
 });
