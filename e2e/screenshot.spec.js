@@ -8,6 +8,9 @@ const PIXEL_RATIO = 2;
 const PEN_RED = [0xd9, 0x2d, 0x20];
 const CAMERA = { center: LANDMARKS.noAccess.coordinates, zoom: 14 };
 
+// These tests read the exported pixels, so they need a real screen density.
+test.use({ deviceScaleFactor: 1 });
+
 function getPixel({ data, width }, x, y) {
   const offset = 4 * (Math.round(y) * width + Math.round(x));
   return [...data.subarray(offset, offset + 3)];
